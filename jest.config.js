@@ -1,0 +1,56 @@
+const expoPreset = require('jest-expo/jest-preset');
+
+/** Packages that publish only ES modules or untranspiled source, by name prefix. */
+const TRANSFORMED_PACKAGES = [
+  '@expo',
+  '@react-native',
+  '@scure',
+  '@shopify/flash-list',
+  'aedes',
+  'd3-',
+  'expo',
+  'internmap',
+  'lucide-react-native',
+  'mqtt/dist',
+  'react-native',
+  'standard-navigation',
+  'uniwind',
+];
+
+const sharedOptions = {
+  moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
+  modulePathIgnorePatterns: ['<rootDir>/bench/node_modules', '<rootDir>/(dev/)?dist'],
+  transformIgnorePatterns: [
+    `/node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')}))`,
+    '/node_modules/react-native-(reanimated|worklets)/plugin/',
+    '/node_modules/@react-native/babel-preset/',
+  ],
+};
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    {
+      ...sharedOptions,
+      displayName: 'node',
+      testEnvironment: 'node',
+      testMatch: ['**/*.test.ts'],
+      transform: { '\\.m?[jt]sx?$': 'babel-jest' },
+    },
+    {
+      ...sharedOptions,
+      displayName: 'screens',
+      preset: 'jest-expo',
+      testMatch: ['**/*.test.tsx'],
+      transform: { '\\.mjs$': expoPreset.transform['\\.[jt]sx?$'] },
+      setupFilesAfterEnv: ['<rootDir>/tests/support/setUpScreenTests.tsx'],
+      moduleNameMapper: {
+        '\\.css$': '<rootDir>/tests/support/emptyModule.ts',
+        '^react-native-reanimated/mock$': 'react-native-reanimated',
+        '^react-native-gesture-handler/ReanimatedSwipeable$':
+          'react-native-gesture-handler/src/components/ReanimatedSwipeable',
+        ...sharedOptions.moduleNameMapper,
+      },
+    },
+  ],
+};

@@ -38,6 +38,9 @@ export function getBuiltInTypeName(builtInType: BuiltInTypeId): BuiltInTypeName 
   return BUILT_IN_TYPE_NAMES[builtInType] as BuiltInTypeName;
 }
 
+/** The string form of a Guid (OPC 10000-6 §5.1.3). */
+export const GUID_PATTERN = /^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/i;
+
 /**
  * The canonical string form (OPC 10000-6 §5.1.12), such as `i=85` or `ns=3;s="DB"."Tag"`, so that
  * `===` and `Map` compare NodeIds. Namespace 0 is omitted and a Guid is lower case.

@@ -1,0 +1,159 @@
+import { hex } from '@scure/base';
+
+import { MAX_DATE_TIME_MS, MIN_DATE_TIME_MS, TICKS_PER_MS } from './dateTime';
+import { DecodingError } from './DecodingError';
+
+export type Decoder<Value> = (reader: BinaryReader) => Value;
+
+/** The depth that OPC 10000-6 §5.1.8 and §5.1.9 require decoders to support. */
+const MAX_NESTING_DEPTH = 100;
+
+// One unit of a DateTime's high word is 2^32 ticks: this many milliseconds, and this many ticks.
+const HIGH_WORD_MS = Math.floor(2 ** 32 / TICKS_PER_MS);
+const HIGH_WORD_REMAINDER_TICKS = 2 ** 32 % TICKS_PER_MS;
+
+const utf8Decoder = new TextDecoder('utf-8', { ignoreBOM: true });
+
+/**
+ * Reads the primitive types of OPC 10000-6 §5.2.2, and throws a `DecodingError` instead of reading
+ * past the end. A returned `Uint8Array` is a view of `bytes`, not a copy.
+ */
+export class BinaryReader {
+  /** The index of the next byte. */
+  offset = 0;
+  private readonly view: DataView;
+  private readonly byteLength: number;
+  private nestingDepth = 0;
+
+  constructor(private readonly bytes: Uint8Array) {
+    this.view = new DataView(bytes.buffer, bytes.byteOffset, bytes.byteLength);
+    this.byteLength = bytes.byteLength;
+  }
+
+  get remainingByteCount(): number {
+    return this.byteLength - this.offset;
+  }
+
+  /** Returns the offset of the first skipped byte. */
+  skipBytes(byteCount: number): number {
+    const startOffset = this.offset;
+    const endOffset = startOffset + byteCount;
+    if (endOffset > this.byteLength || byteCount < 0) {
+      throw this.createLengthError('byteCount', byteCount);
+    }
+    this.offset = endOffset;
+    return startOffset;
+  }
+
+  readBytes(byteCount: number): Uint8Array {
+    return this.bytes.subarray(this.skipBytes(byteCount), this.offset);
+  }
+
+  readBoolean(): boolean {
+    return this.view.getUint8(this.skipBytes(1)) !== 0;
+  }
+
+  readSByte(): number {
+    return this.view.getInt8(this.skipBytes(1));
+  }
+
+  readByte(): number {
+    return this.view.getUint8(this.skipBytes(1));
+  }
+
+  readInt16(): number {
+    return this.view.getInt16(this.skipBytes(2), true);
+  }
+
+  readUInt16(): number {
+    return this.view.getUint16(this.skipBytes(2), true);
+  }
+
+  readInt32(): number {
+    return this.view.getInt32(this.skipBytes(4), true);
+  }
+
+  readUInt32(): number {
+    return this.view.getUint32(this.skipBytes(4), true);
+  }
+
+  readInt64(): bigint {
+    return this.view.getBigInt64(this.skipBytes(8), true);
+  }
+
+  readUInt64(): bigint {
+    return this.view.getBigUint64(this.skipBytes(8), true);
+  }
+
+  readFloat(): number {
+    return this.view.getFloat32(this.skipBytes(4), true);
+  }
+
+  readDouble(): number {
+    return this.view.getFloat64(this.skipBytes(8), true);
+  }
+
+  /** Replaces invalid UTF-8 with U+FFFD, because PLC strings often hold Latin-1 bytes. */
+  readString(): string | null {
+    const byteCount = this.readInt32();
+    return byteCount < 0 ? null : utf8Decoder.decode(this.readBytes(byteCount));
+  }
+
+  readByteString(): Uint8Array | null {
+    const byteCount = this.readInt32();
+    return byteCount < 0 ? null : this.readBytes(byteCount);
+  }
+
+  /** Returns whole milliseconds since the Unix epoch. Every intermediate value is below 2^53. */
+  readDateTime(): number {
+    const offset = this.skipBytes(8);
+    const lowWord = this.view.getUint32(offset, true);
+    const highWord = this.view.getInt32(offset + 4, true);
+    if (highWord < 0) return MIN_DATE_TIME_MS;
+    const ticks = highWord * HIGH_WORD_REMAINDER_TICKS + lowWord;
+    const timeMs = MIN_DATE_TIME_MS + highWord * HIGH_WORD_MS + Math.floor(ticks / TICKS_PER_MS);
+    return timeMs > MAX_DATE_TIME_MS ? MAX_DATE_TIME_MS : timeMs;
+  }
+
+  readGuid(): string {
+    const data1 = this.readUInt32().toString(16).padStart(8, '0');
+    const data2 = this.readUInt16().toString(16).padStart(4, '0');
+    const data3 = this.readUInt16().toString(16).padStart(4, '0');
+    const data4 = hex.encode(this.readBytes(8));
+    return `${data1}-${data2}-${data3}-${data4.slice(0, 4)}-${data4.slice(4)}`;
+  }
+
+  /** Reads an array with its length prefix (OPC 10000-6 §5.2.5). A null array is empty. */
+  readArray<Element>(decodeElement: Decoder<Element>): Element[] {
+    return this.readElements(this.readInt32(), decodeElement);
+  }
+
+  /** The array grows with the decoded elements, so a false `elementCount` allocates nothing. */
+  readElements<Element>(elementCount: number, decodeElement: Decoder<Element>): Element[] {
+    if (elementCount > this.byteLength - this.offset) {
+      throw this.createLengthError('elementCount', elementCount);
+    }
+    const elements: Element[] = [];
+    for (let index = 0; index < elementCount; index++) elements[index] = decodeElement(this);
+    return elements;
+  }
+
+  /** Decodes a value of a recursive type, and limits the depth of the recursion. */
+  readNested<Value>(decodeValue: Decoder<Value>): Value {
+    if (this.nestingDepth === MAX_NESTING_DEPTH) {
+      throw new DecodingError(
+        `nesting depth exceeds ${MAX_NESTING_DEPTH} at offset ${this.offset}`,
+      );
+    }
+    this.nestingDepth++;
+    const value = decodeValue(this);
+    this.nestingDepth--;
+    return value;
+  }
+
+  private createLengthError(parameterName: string, length: number): DecodingError {
+    return new DecodingError(
+      `${parameterName} ${length} at offset ${this.offset} does not fit remainingByteCount ${this.remainingByteCount}`,
+    );
+  }
+}

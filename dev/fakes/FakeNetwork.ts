@@ -7,6 +7,12 @@ export const FAKE_ETHERNET_INTERFACE: NetworkInterface = {
   isDefaultRoute: false,
 };
 
+/** Loopback presented as the Ethernet adapter, for use with real sockets. */
+export const LOOPBACK_INTERFACE: NetworkInterface = {
+  ...FAKE_ETHERNET_INTERFACE,
+  addresses: [{ address: '127.0.0.1', prefixLength: 8 }],
+};
+
 /** An interface list that tests and the preview change. Every change notifies the subscribers. */
 export class FakeNetwork implements NetworkProvider {
   private readonly listeners = new Set<() => void>();

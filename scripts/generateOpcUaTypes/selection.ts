@@ -44,7 +44,6 @@ export const DECODED_STRUCTURE_NAMES = [
   'EventNotificationList',
   'HistoryData',
   'Range',
-  'StatusChangeNotification',
   'StructureDefinition',
 ];
 
@@ -121,6 +120,7 @@ export const NODE_NAMES = [
   'TypesFolder',
   'Server',
   'ServiceFault_Encoding_DefaultBinary',
+  'StatusChangeNotification_Encoding_DefaultBinary',
   // Variables
   'Server_NamespaceArray',
   'Server_ServerStatus',

@@ -9,6 +9,7 @@ export interface OperationLimits {
 
 /** An activated session on one connection, as the service layer sees it. */
 export interface RequestSender {
+  readonly namespaceUris: readonly string[];
   readonly operationLimits: OperationLimits;
   /** Aborted when the connection ends for any reason, before pending requests are rejected. */
   readonly connectionEndedSignal: AbortSignal;

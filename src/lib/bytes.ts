@@ -7,3 +7,10 @@ export function concatBytes(parts: readonly Uint8Array[]): Uint8Array {
   }
   return bytes;
 }
+
+/** Returns consecutive views of `bytes`, each `maxPartSize` long except the last. */
+export function splitBytes(bytes: Uint8Array, maxPartSize: number): Uint8Array[] {
+  return Array.from({ length: Math.ceil(bytes.length / maxPartSize) }, (_, partIndex) =>
+    bytes.subarray(partIndex * maxPartSize, (partIndex + 1) * maxPartSize),
+  );
+}

@@ -54,6 +54,10 @@ export interface OpcUaClient extends OpcUaServices {
   connect(options: ConnectOptions): Promise<SessionInfo>;
   /** Closes the socket at once, or aborts a pending connect, and keeps the session id. */
   suspend(): void;
-  /** Closes the session and the socket, or aborts a pending connect. Never rejects. */
+  /**
+   * Closes the session and the socket, or aborts a pending connect. After a lost connection or
+   * `suspend`, it briefly reconnects to close the session, and so calls `isServerTrusted` again.
+   * Never rejects, and waits at most 4 s for an unreachable server.
+   */
   disconnect(): Promise<void>;
 }

@@ -25,8 +25,9 @@ export class ResponseMissingError extends Error {
   constructor(
     readonly reason: 'timeout' | 'connectionLost' | 'responseTooLarge' | 'responseMalformed',
     message: string,
+    options?: ErrorOptions,
   ) {
-    super(message);
+    super(message, options);
   }
 }
 
@@ -51,6 +52,19 @@ export type ConnectErrorReason =
   | 'userRejected'
   | 'tooManySessions'
   | 'serviceRefused';
+
+/** The reason why a connection ended or cannot be used. `statusCode` is set if the server sent one. */
+export class ChannelError extends Error {
+  override readonly name = 'ChannelError';
+
+  constructor(
+    readonly reason: ConnectErrorReason,
+    message: string,
+    readonly statusCode?: StatusCode,
+  ) {
+    super(message);
+  }
+}
 
 export interface ConnectErrorDetails {
   stage: ConnectStage;

@@ -17,6 +17,11 @@ const TRANSFORMED_PACKAGES = [
   'uniwind',
 ];
 
+/** Jest runs CommonJS, where `import()` must become `require`. */
+const plugins = ['@babel/plugin-transform-dynamic-import'];
+const [, expoBabelOptions] = expoPreset.transform['\\.[jt]sx?$'];
+const screenTransformer = ['babel-jest', { ...expoBabelOptions, plugins }];
+
 const sharedOptions = {
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
   modulePathIgnorePatterns: ['<rootDir>/bench/node_modules', '<rootDir>/(dev/)?dist'],
@@ -35,14 +40,14 @@ module.exports = {
       displayName: 'node',
       testEnvironment: 'node',
       testMatch: ['**/*.test.ts'],
-      transform: { '\\.m?[jt]sx?$': 'babel-jest' },
+      transform: { '\\.m?[jt]sx?$': ['babel-jest', { plugins }] },
     },
     {
       ...sharedOptions,
       displayName: 'screens',
       preset: 'jest-expo',
       testMatch: ['**/*.test.tsx'],
-      transform: { '\\.mjs$': expoPreset.transform['\\.[jt]sx?$'] },
+      transform: { '\\.[jt]sx?$': screenTransformer, '\\.mjs$': screenTransformer },
       setupFilesAfterEnv: ['<rootDir>/tests/support/setUpScreenTests.tsx'],
       moduleNameMapper: {
         '\\.css$': '<rootDir>/tests/support/emptyModule.ts',

@@ -23,6 +23,14 @@ export const pollMsSchema = z
   .min(MIN_POLL_MS, POLL_RANGE_MESSAGE)
   .max(MAX_POLL_MS, POLL_RANGE_MESSAGE);
 
+/** Parses a poll interval that the user typed. */
+export const pollMsInputSchema = z
+  .string()
+  .trim()
+  .regex(/^\d+$/, POLL_RANGE_MESSAGE)
+  .transform(Number)
+  .pipe(pollMsSchema);
+
 /**
  * Identifies a node across sessions. Namespace indexes refer to the stored `namespaceUris` of the
  * node's server, not to the NamespaceArray of a session.

@@ -1,0 +1,32 @@
+import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
+import { Stack } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { AppBanners } from '@/components/layout/AppBanners';
+import { AppLoader } from '@/components/layout/AppLoader';
+import { AppStack } from '@/components/layout/AppStack';
+import { ToastProvider } from '@/components/ui/ToastProvider';
+
+export { AppErrorBoundary as ErrorBoundary } from '@/components/layout/AppErrorBoundary';
+
+export default function RootLayout(): ReactElement {
+  return (
+    <AppLoader>
+      <StatusBar style="auto" />
+      <ToastProvider>
+        <BottomSheetModalProvider>
+          <View className="flex-1 bg-background pt-safe pr-safe pl-safe">
+            <AppBanners />
+            <AppStack>
+              <Stack.Screen name="index" />
+              {/* A native modal would cover the banners and the sheets, so only the animation is modal. */}
+              <Stack.Screen name="settings" options={{ animation: 'slide_from_bottom' }} />
+            </AppStack>
+          </View>
+        </BottomSheetModalProvider>
+      </ToastProvider>
+    </AppLoader>
+  );
+}

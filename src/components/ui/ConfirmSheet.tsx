@@ -1,0 +1,47 @@
+import type { PropsWithChildren, ReactElement } from 'react';
+
+import { Sheet } from './Sheet';
+import { SheetActions } from './SheetActions';
+import { Text } from './Text';
+
+interface ConfirmSheetProps extends PropsWithChildren {
+  title: string;
+  /** Names the consequence, such as what a deletion loses. */
+  message: string;
+  confirmLabel: string;
+  cancelLabel?: string;
+  isDestructive?: boolean;
+  /** Called after `onClose`. */
+  onConfirm(): void;
+  onClose(): void;
+}
+
+export function ConfirmSheet({
+  title,
+  message,
+  confirmLabel,
+  cancelLabel,
+  isDestructive = false,
+  onConfirm,
+  onClose,
+  children,
+}: ConfirmSheetProps): ReactElement {
+  function handleConfirm(): void {
+    onClose();
+    onConfirm();
+  }
+
+  return (
+    <Sheet title={title} onClose={onClose}>
+      <Text color="foreground-muted">{message}</Text>
+      {children}
+      <SheetActions
+        label={confirmLabel}
+        variant={isDestructive ? 'danger' : 'primary'}
+        cancelLabel={cancelLabel}
+        onPress={handleConfirm}
+        onCancel={onClose}
+      />
+    </Sheet>
+  );
+}

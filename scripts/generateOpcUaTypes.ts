@@ -10,12 +10,14 @@ import {
   renderEnumerations,
   renderNodeIds,
   renderServices,
+  renderStandardStructures,
   renderStatusCodes,
 } from './generateOpcUaTypes/renderConstants';
 import { renderDecoders, renderEncoders, renderTypes } from './generateOpcUaTypes/renderStructures';
 import { Schema } from './generateOpcUaTypes/Schema';
 import {
   DECODED_STRUCTURE_NAMES,
+  DESCRIBED_STRUCTURE_NAMES,
   ENCODED_STRUCTURE_NAMES,
   ENUMERATION_NAMES,
   NODE_NAMES,
@@ -52,6 +54,10 @@ async function generateModules(): Promise<void> {
   await writeModule('enumerations.ts', renderEnumerations(schema, ENUMERATION_NAMES));
   await writeModule('NodeIds.ts', renderNodeIds([...NODE_NAMES, ...encodingNames]));
   await writeModule('StatusCodes.ts', renderStatusCodes());
+  await writeModule(
+    'standardStructures.ts',
+    renderStandardStructures(schema, DESCRIBED_STRUCTURE_NAMES),
+  );
 }
 
 void generateModules();

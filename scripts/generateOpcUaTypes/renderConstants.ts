@@ -73,3 +73,21 @@ export function renderServices(serviceNames: string[]): string[] {
   );
   return [imports.join('\n'), ...services];
 }
+
+export function renderStandardStructures(schema: Schema, structureNames: string[]): string[] {
+  const structures = structureNames.map((structureName) => {
+    const fields = schema
+      .getStructure(structureName)
+      .fields.map(
+        ({ name, typeName, isArray }) =>
+          `{ name: '${name}', dataType: ${renderNodeId(typeName)}, valueRank: ${isArray ? 1 : -1}, isOptional: false }`,
+      );
+    return `{
+      name: '${structureName}',
+      dataTypeId: ${renderNodeId(structureName)},
+      defaultEncodingId: ${renderNodeId(getEncodingName(structureName))},
+      fields: [${fields}],
+    }`;
+  });
+  return [`export const STANDARD_STRUCTURES = [${structures}];`];
+}

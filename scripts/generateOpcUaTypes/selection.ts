@@ -47,6 +47,16 @@ export const DECODED_STRUCTURE_NAMES = [
   'StructureDefinition',
 ];
 
+/** Structures whose values are shown as a field tree without a definition from the server. */
+export const DESCRIBED_STRUCTURE_NAMES = [
+  'Argument',
+  'BuildInfo',
+  'EnumValueType',
+  'EUInformation',
+  'Range',
+  'TimeZoneDataType',
+];
+
 export const ENUMERATION_NAMES = [
   'ApplicationType',
   'BrowseDirection',

@@ -1,0 +1,2 @@
+/** The only account of the simulator and of the fake server. */
+export const TEST_LOGIN = { username: 'maintenance', password: 'bottling-line-1' } as const;

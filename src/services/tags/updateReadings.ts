@@ -1,0 +1,77 @@
+import type { ServerSession } from '@/models/connection/ServerSession';
+import type { StoredNode } from '@/models/records/common';
+import {
+  applyDataValue,
+  applyTagLink,
+  type TagLink,
+  type TagReading,
+  type TrendUpdate,
+} from '@/models/tags/tagReading';
+import type { DataValue, NodeId } from '@/opcua/builtInTypes';
+import { StatusCodes } from '@/opcua/generated/StatusCodes';
+import { readValues } from '@/services/nodes/readAttributes';
+
+import { linkTags } from './linkTags';
+
+export interface PolledTag extends StoredNode {
+  id: string;
+}
+
+export interface TagSource {
+  session: ServerSession;
+  /** The namespace table of the server record. */
+  namespaceUris: readonly string[];
+  tags: readonly PolledTag[];
+}
+
+type Readings = ReadonlyMap<string, TagReading>;
+
+function isLinkBroken({ link, dataValue }: TagReading): boolean {
+  return link.state !== 'resolved' || dataValue?.statusCode === StatusCodes.BadNodeIdUnknown;
+}
+
+/**
+ * Returns `readings` with a link for each tag that has none in `source.session`. When
+ * `retriesBrokenLinks` is set, it also resolves the tags again whose node was not found.
+ */
+export async function updateLinks(
+  { session, namespaceUris, tags }: TagSource,
+  readings: Readings,
+  retriesBrokenLinks: boolean,
+): Promise<Readings> {
+  const unlinkedTags = tags.filter(({ id }) => {
+    const reading = readings.get(id);
+    if (!reading || (retriesBrokenLinks && isLinkBroken(reading))) return true;
+    return reading.link.state === 'resolved' && reading.link.session !== session;
+  });
+  if (unlinkedTags.length === 0) return readings;
+  const links = await linkTags(session, namespaceUris, unlinkedTags);
+  const nextReadings = new Map(readings);
+  unlinkedTags.forEach(({ id }, index) => {
+    nextReadings.set(id, applyTagLink(readings.get(id), links[index] as TagLink));
+  });
+  return nextReadings;
+}
+
+/** Returns `readings` with the current value of each resolved tag, read in one call. */
+export async function updateValues(
+  { session, tags }: TagSource,
+  readings: Readings,
+  trendUpdate: TrendUpdate,
+): Promise<Readings> {
+  const tagIds: string[] = [];
+  const nodeIds: NodeId[] = [];
+  for (const { id } of tags) {
+    const link = readings.get(id)?.link;
+    if (link?.state !== 'resolved') continue;
+    tagIds.push(id);
+    nodeIds.push(link.nodeId);
+  }
+  const dataValues = await readValues(session.client, nodeIds);
+  const nextReadings = new Map(readings);
+  tagIds.forEach((id, index) => {
+    const previous = readings.get(id) as TagReading;
+    nextReadings.set(id, applyDataValue(previous, dataValues[index] as DataValue, trendUpdate));
+  });
+  return nextReadings;
+}

@@ -13,7 +13,7 @@ const MAX_NAMESPACE_INDEX = 0xffff;
 const MAX_NUMERIC_IDENTIFIER = 0xffff_ffff;
 
 const EXPANDED_PREFIX_PATTERN = /^(?:svr=(\d+);)?(?:nsu=([^;]*);)?/;
-const TYPED_PREFIX_PATTERN = /^(?:ns\s*=\s*(\d+)\s*;|nsu\s*=([^;]+);)?\s*([isgb])\s*=/i;
+const TYPED_PREFIX_PATTERN = /^(?:ns\s*=\s*(\d+)\s*;|nsu\s*=\s*([^;\s][^;]*);)?\s*([isgb])\s*=/i;
 const TYPOGRAPHIC_QUOTES = /[“”„]/g;
 
 interface ExpandedNodeIdParts {

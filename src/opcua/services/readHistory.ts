@@ -1,6 +1,5 @@
 import type { DataValue } from '../builtInTypes';
 import { packExtensionObject, unpackExtensionObject } from '../encoding/extensionObject';
-import { ResponseMissingError } from '../errors';
 import { decodeHistoryData } from '../generated/decoders';
 import { encodeReadRawModifiedDetails } from '../generated/encoders';
 import { TimestampsToReturn } from '../generated/enumerations';
@@ -17,6 +16,10 @@ import type { RequestSender } from './RequestSender';
 import { sendCleanupRequest } from './sendCleanupRequest';
 
 const PAGE_SIZE = 1_000;
+
+interface HistoryPage extends Omit<HistoryReadResult, 'historyData'> {
+  values: DataValue[];
+}
 
 /** Reads raw values with the HistoryRead service (OPC 10000-4 §5.11.3, OPC 10000-11 §6.5.3). */
 export async function readHistory(
@@ -37,25 +40,22 @@ async function readPages(
   query: HistoryQuery,
   pageSize: number,
 ): Promise<HistoryOutcome> {
+  let request = createRequest(query, pageSize, null);
   let values: DataValue[] = [];
-  let continuationPoint: Uint8Array | null = null;
   let emptyPageCount = 0;
   for (;;) {
-    const request = createRequest(query, pageSize, continuationPoint);
-    const page = getSingleResult((await sender.sendRequest(HistoryReadService, request)).results);
-    const pageValues = decodePageValues(page).filter((value) => !isBoundingValue(value, query));
-    values = values.concat(pageValues);
-    continuationPoint = page.continuationPoint;
-    emptyPageCount = pageValues.length === 0 ? emptyPageCount + 1 : 0;
+    const { results } = await sender.sendRequest(HistoryReadService, request);
+    const page = decodePage(getSingleResult(results), query);
+    values = values.concat(page.values);
+    emptyPageCount = page.values.length === 0 ? emptyPageCount + 1 : 0;
+    request = createRequest(query, pageSize, page.continuationPoint);
     query.onProgress?.(Math.min(values.length, query.maxValueCount));
 
     const completion = getCompletion(query, page, values.length, emptyPageCount);
     if (completion === null) continue;
     if (hasContinuationPoint(page)) {
-      await sendCleanupRequest(sender, HistoryReadService, {
-        ...createRequest(query, pageSize, continuationPoint),
-        releaseContinuationPoints: true,
-      });
+      const releaseRequest = { ...request, releaseContinuationPoints: true };
+      await sendCleanupRequest(sender, HistoryReadService, releaseRequest);
     }
     return {
       statusCode: page.statusCode,
@@ -68,7 +68,7 @@ async function readPages(
 /** Returns `null` while another page is needed. */
 function getCompletion(
   query: HistoryQuery,
-  page: HistoryReadResult,
+  page: HistoryPage,
   valueCount: number,
   emptyPageCount: number,
 ): HistoryOutcome['completion'] | null {
@@ -105,15 +105,15 @@ function createRequest(
   };
 }
 
-function decodePageValues({ historyData }: HistoryReadResult): DataValue[] {
-  if (historyData.body === null || historyData.body.length === 0) return [];
+function decodePage(
+  { historyData, ...result }: HistoryReadResult,
+  query: HistoryQuery,
+): HistoryPage {
+  if (historyData.body === null || historyData.body.length === 0) return { ...result, values: [] };
   const encodingId = NodeIds.HistoryData_Encoding_DefaultBinary;
-  const decodedData = unpackExtensionObject(historyData, encodingId, decodeHistoryData);
-  if (decodedData === null) {
-    const message = `historyData with typeId ${historyData.typeId} is not valid HistoryData`;
-    throw new ResponseMissingError('responseMalformed', message);
-  }
-  return decodedData.dataValues;
+  const values = unpackExtensionObject(historyData, encodingId, decodeHistoryData)?.dataValues;
+  if (!values) return { ...result, statusCode: StatusCodes.BadDecodingError, values: [] };
+  return { ...result, values: values.filter((value) => !isBoundingValue(value, query)) };
 }
 
 /** Some servers return bounding values although `returnBounds` is false. */

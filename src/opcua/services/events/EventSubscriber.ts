@@ -29,6 +29,7 @@ export class EventSubscriber implements EventSubscription {
   private refresher: ConditionRefresher | null = null;
   /** True from a RefreshStart until its RefreshEnd, unless events are lost in between. */
   private isRefreshIntact = false;
+  private isReplacement = false;
 
   constructor(
     private readonly sender: RequestSender,
@@ -84,11 +85,12 @@ export class EventSubscriber implements EventSubscription {
 
   private async resubscribe(): Promise<void> {
     try {
-      // Replacing a subscription that never worked would repeat forever without telling the user.
-      if (!this.subscription?.hasPublished) {
+      // Replacing a replacement that never worked would repeat forever without telling the user.
+      if (this.isReplacement && !this.subscription?.hasPublished) {
         const message = `the subscription to notifierId ${this.notifierId} never published`;
         throw new ServiceError(StatusCodes.BadNoSubscription, message);
       }
+      this.isReplacement = true;
       await this.unsubscribe();
       await this.subscribe();
     } catch (error) {

@@ -28,3 +28,11 @@ export function getNextAlarmState(
     currentState === 'high' ? value > highAlarm - hysteresis : value < lowAlarm + hysteresis;
   return isInsideBand ? currentState : 'normal';
 }
+
+/** The Float 4.8 is 4.80000019, which must not count as above a threshold of 4.8. */
+export function roundThresholdsToFloat({ lowAlarm, highAlarm }: Thresholds): Thresholds {
+  return {
+    lowAlarm: lowAlarm && Math.fround(lowAlarm),
+    highAlarm: highAlarm && Math.fround(highAlarm),
+  };
+}

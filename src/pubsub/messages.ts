@@ -93,3 +93,8 @@ export interface MessageDecoder {
    */
   decodeMessage(bytes: Uint8Array, origin: string): NetworkMessage[];
 }
+
+/** Whether the publisher sent `layout`, as opposed to the user entering it. */
+export function isMetadata(layout: DataSetLayout | null): layout is DataSetMetadata {
+  return layout !== null && 'dataSetWriterId' in layout;
+}

@@ -5,6 +5,7 @@ import { BuiltInType } from '@/opcua/builtInTypes';
 import { JsonDecoder } from '@/pubsub/json/JsonDecoder';
 import { UadpDecoder } from '@/pubsub/uadp/UadpDecoder';
 
+import { parseHex } from './parseHex';
 import { nodeCrypto } from '../../dev/node/nodeCrypto';
 
 const RECORDINGS_DIRECTORY = path.join(__dirname, '../../dev/recordings');
@@ -12,14 +13,10 @@ const RECORDINGS_DIRECTORY = path.join(__dirname, '../../dev/recordings');
 /** UADPFlags, ExtendedFlags1 and 2, announcement type and SequenceNumber, for a body without them. */
 const ANNOUNCEMENT_HEADER_HEX = '81' + '80' + '08' + '02' + '0000';
 
-export function parseHex(hexText) {
-  return new Uint8Array(Buffer.from(hexText.replace(/\s/g, ''), 'hex'));
-}
-
 function listMessages({ text, hex, precedingHex = [] }, fileName) {
   if (text !== undefined) return [new TextEncoder().encode(text)];
   const headerHex = fileName.includes('metadata-body') ? ANNOUNCEMENT_HEADER_HEX : '';
-  return [...precedingHex, headerHex + hex].map(parseHex);
+  return [...precedingHex, headerHex + hex].map((hexText) => parseHex(hexText));
 }
 
 /** Every case of every file in dev/recordings, with its `messages` as bytes. */

@@ -1,6 +1,7 @@
 import { DecodingError } from '@/opcua/encoding/DecodingError';
 
-import { createDecoder, findRecording, parseHex } from '../../../tests/support/pubSubRecordings';
+import { parseHex } from '../../../tests/support/parseHex';
+import { createDecoder, findRecording } from '../../../tests/support/pubSubRecordings';
 import { MAX_MESSAGE_BYTE_LENGTH } from '../limits';
 
 /** UADPFlags with a payload header, Count 1 and DataSetWriterId 1. */

@@ -1,0 +1,129 @@
+import type { ConnectionFailure } from '@/models/connection/ConnectionFailure';
+import type { ServerSession } from '@/models/connection/ServerSession';
+import type { Server } from '@/models/records/server';
+import type { Settings } from '@/models/records/settings';
+import type { Endpoint } from '@/opcua/connectionTypes';
+import { createConnectionStore } from '@/stores/connectionStore';
+
+import type { ConnectionContext } from './ConnectionContext';
+import { toConnectionFailure } from './connectionFailures';
+import { selectServerInterface } from './selectServerInterface';
+import { ServerConnection } from './ServerConnection';
+import { updateServerRecord } from './updateServerRecord';
+
+export type EndpointsResult = { endpoints: Endpoint[] } | { failure: ConnectionFailure };
+
+/**
+ * Holds at most one session for each server of the active workspace, and follows changes of the
+ * records, the settings, the network and the app state. An unknown `serverId` is ignored.
+ */
+export class ConnectionManager {
+  readonly store = createConnectionStore();
+  /** Keeps the closed connections of other workspaces, which remember a Disconnect. */
+  private readonly connections = new Map<string, ServerConnection>();
+  private readonly unsubscribeFunctions: (() => void)[];
+  private isStopped = false;
+
+  constructor(private readonly context: ConnectionContext) {
+    const { connections } = this;
+    this.unsubscribeFunctions = [
+      context.workspaceRepository.store.subscribe(() => this.handleWorkspaceChange()),
+      context.settingsRepository.store.subscribe((settings, previousSettings) =>
+        this.handleSettingsChange(settings, previousSettings),
+      ),
+      context.networkMonitor.store.subscribe(({ interfaces }) =>
+        connections.forEach((connection) => connection.handleNetworkChange(interfaces)),
+      ),
+      context.platform.appState.subscribeToChanges(() =>
+        connections.forEach((connection) => connection.handleAppStateChange()),
+      ),
+    ];
+  }
+
+  /**
+   * Connects a server that a screen needs, unless the user has disconnected it, it has failed, or
+   * it was imported and never connected. Safe to call repeatedly.
+   */
+  requestConnection(serverId: string): void {
+    this.getConnection(serverId)?.requestConnection();
+  }
+
+  /** Connects on the user's request, or ends the current retry delay. */
+  connect(serverId: string): void {
+    const server = this.findServer(serverId);
+    if (server?.requiresManualConnect) {
+      const changes = { requiresManualConnect: undefined };
+      updateServerRecord(this.context.workspaceRepository, server, changes);
+    }
+    this.getConnection(serverId)?.connect();
+  }
+
+  /** The server then stays disconnected until `connect` is called. */
+  disconnect(serverId: string): void {
+    this.getConnection(serverId)?.disconnect();
+  }
+
+  getSession(serverId: string): ServerSession | null {
+    return this.store.getState().connections[serverId]?.session ?? null;
+  }
+
+  /** Lists what the server at `endpointUrl` offers. Sends no credentials and never rejects. */
+  async getEndpoints(endpointUrl: string): Promise<EndpointsResult> {
+    try {
+      const networkInterface = selectServerInterface(
+        this.context.networkMonitor,
+        endpointUrl,
+        null,
+      );
+      const client = this.context.createClient();
+      return { endpoints: await client.getEndpoints({ endpointUrl, networkInterface }) };
+    } catch (error) {
+      return { failure: toConnectionFailure(error) };
+    }
+  }
+
+  stop(): void {
+    this.isStopped = true;
+    this.unsubscribeFunctions.forEach((unsubscribe) => unsubscribe());
+    this.connections.forEach((connection) => connection.close());
+  }
+
+  private findServer(serverId: string): Server | undefined {
+    const { activeDocument } = this.context.workspaceRepository.store.getState();
+    return activeDocument?.servers.find(({ id }) => id === serverId);
+  }
+
+  private getConnection(serverId: string): ServerConnection | null {
+    const server = this.findServer(serverId);
+    if (!server || this.isStopped) return null;
+    const connection =
+      this.connections.get(serverId) ??
+      new ServerConnection(this.context, server, (state) =>
+        this.store.setState(({ connections }) => ({
+          connections: { ...connections, [serverId]: state },
+        })),
+      );
+    this.connections.set(serverId, connection);
+    return connection;
+  }
+
+  private handleWorkspaceChange(): void {
+    for (const [serverId, connection] of this.connections) {
+      const server = this.findServer(serverId);
+      if (server) connection.handleServerChange(server);
+      else connection.close();
+    }
+  }
+
+  private handleSettingsChange(settings: Settings, previous: Settings): void {
+    const hasModeChanged = settings.securityMode !== previous.securityMode;
+    const hasTrustChanged = hasModeChanged || settings.trustedServers !== previous.trustedServers;
+    // The first certificate is generated by an attempt, which goes on to use it.
+    const isCertificateReplaced =
+      previous.clientCertificate && settings.clientCertificate !== previous.clientCertificate;
+    for (const connection of this.connections.values()) {
+      if (hasTrustChanged) connection.handleTrustChange(hasModeChanged);
+      if (isCertificateReplaced) connection.handleClientCertificateChange();
+    }
+  }
+}

@@ -1,0 +1,236 @@
+import { getReconnectDelayMs } from '@/lib/backoff';
+import type { ConnectionFailure } from '@/models/connection/ConnectionFailure';
+import { selectInterface } from '@/models/connection/interfaceChoice';
+import { isRetryableFailure } from '@/models/connection/isRetryableFailure';
+import type { TrustDecision } from '@/models/connection/trust';
+import type { Server } from '@/models/records/server';
+import { parseEndpointUrl } from '@/opcua/endpointUrl';
+import type { OpcUaClient } from '@/opcua/OpcUaClient';
+import type { NetworkInterface } from '@/platform/network';
+import { type ConnectionState, DISCONNECTED_STATE } from '@/stores/connectionStore';
+
+import type { ConnectionContext } from './ConnectionContext';
+import { createLocalFailure } from './connectionFailures';
+import {
+  connectServer,
+  decideServerTrust,
+  hasConnectionChanges,
+  toServerFailure,
+} from './connectServer';
+import { createServerSession } from './createServerSession';
+import { FAILURE_PROMPTS, type FailurePrompt } from './failurePrompts';
+import { selectServerInterface } from './selectServerInterface';
+
+/**
+ * The state machine of one server. It is always in one step (an attempt, a prompt, a retry delay,
+ * a session, or idle), and starting a step aborts the previous one.
+ */
+export class ServerConnection {
+  private readonly client: OpcUaClient;
+  private current = DISCONNECTED_STATE;
+  private stepController = new AbortController();
+  private promptedFailure: ConnectionFailure | null = null;
+  /** The interface of the last session, which reconnects keep. */
+  private sessionInterface: NetworkInterface | null = null;
+  /** Set by Disconnect and by a refused login, so that opening a screen does not connect. */
+  private requiresManualConnect = false;
+  private pendingDisconnect: Promise<unknown> = Promise.resolve();
+
+  constructor(
+    private readonly context: ConnectionContext,
+    private server: Server,
+    private readonly onStateChange: (state: ConnectionState) => void,
+  ) {
+    this.client = context.createClient();
+  }
+
+  requestConnection(): void {
+    const isManual = this.requiresManualConnect || this.server.requiresManualConnect;
+    if (this.current.state === 'disconnected' && !isManual) this.connect();
+  }
+
+  connect(): void {
+    const { state } = this.current;
+    this.requiresManualConnect = false;
+    if (state === 'reconnecting') {
+      this.startAttempt({ attempt: 0 });
+    } else if (state !== 'connected' && state !== 'connecting') {
+      this.sessionInterface = null;
+      this.startAttempt({ ...DISCONNECTED_STATE, state: 'connecting' });
+    }
+  }
+
+  disconnect(): void {
+    this.requiresManualConnect = true;
+    this.close();
+  }
+
+  /** Unlike `disconnect`, this lets the next screen connect again. */
+  close(): void {
+    if (this.current.state === 'disconnected') return;
+    this.closeSession();
+    this.startStep(DISCONNECTED_STATE);
+  }
+
+  handleServerChange(server: Server): void {
+    const previousServer = this.server;
+    const { state } = this.current;
+    this.server = server;
+    if (state !== 'disconnected' && hasConnectionChanges(previousServer, server)) {
+      this.restart();
+    } else if (state === 'reconnecting' && !server.autoReconnect) {
+      this.closeSession();
+      this.startStep({ state: 'error' });
+    }
+  }
+
+  handleClientCertificateChange(): void {
+    const { securityPolicy, authType } = this.server;
+    const mayUseCertificate = securityPolicy !== 'None' || authType === 'certificate';
+    if (mayUseCertificate && this.isActive()) this.restart();
+  }
+
+  handleTrustChange(hasModeChanged: boolean): void {
+    const { state, session, lastError } = this.current;
+    const { serverCertificate } = this.promptedFailure ?? session?.info ?? lastError ?? {};
+    const decide = (): TrustDecision =>
+      decideServerTrust(this.context, this.server, serverCertificate);
+    if (this.promptedFailure?.reason === 'serverCertificateUntrusted') {
+      if (decide() !== 'ask') this.startAttempt();
+    } else if (state === 'rejected') {
+      if (decide() !== 'reject') this.close();
+    } else if (state === 'connected') {
+      if (decide() === 'accept') return;
+      // A user who has just deleted the trust record is not asked to create it again.
+      if (hasModeChanged) this.restart();
+      else this.close();
+    } else if (hasModeChanged && this.isActive()) {
+      this.restart();
+    }
+  }
+
+  handleNetworkChange(interfaces: readonly NetworkInterface[]): void {
+    if (this.isActive() && this.hasLinkChanged(interfaces)) {
+      const state = this.current.state === 'connecting' ? 'connecting' : 'reconnecting';
+      this.startAttempt({ state, attempt: 0 });
+    }
+  }
+
+  /** An open prompt stays, so that the user can fetch a password from another app. */
+  handleAppStateChange(): void {
+    const state = this.current.state === 'reconnecting' ? 'reconnecting' : 'connecting';
+    if (this.isActive()) this.startAttempt({ state, attempt: 0 });
+  }
+
+  /** Whether a session, an attempt or a retry delay is running. */
+  private isActive(): boolean {
+    const isIdle = ['disconnected', 'error', 'rejected'].includes(this.current.state);
+    return !isIdle && !this.promptedFailure;
+  }
+
+  /** A session needs its own interface; an attempt moves to the one that would be selected now. */
+  private hasLinkChanged(interfaces: readonly NetworkInterface[]): boolean {
+    const { session, networkInterface } = this.current;
+    if (!networkInterface) return true;
+    if (session) {
+      return !interfaces.find(({ name }) => name === networkInterface.name)?.addresses.length;
+    }
+    const { host } = parseEndpointUrl(this.server.endpointUrl);
+    const selected = selectInterface(interfaces, host, this.sessionInterface);
+    return JSON.stringify(selected) !== JSON.stringify(networkInterface);
+  }
+
+  private restart(): void {
+    this.closeSession();
+    this.requiresManualConnect = false;
+    this.startAttempt({ ...DISCONNECTED_STATE, state: 'connecting' });
+  }
+
+  private closeSession(): void {
+    this.sessionInterface = null;
+    this.pendingDisconnect = Promise.all([this.pendingDisconnect, this.client.disconnect()]);
+  }
+
+  private setState(changes: Partial<ConnectionState>): void {
+    this.current = { ...this.current, ...changes };
+    this.onStateChange(this.current);
+  }
+
+  private startStep(changes: Partial<ConnectionState>): AbortSignal {
+    const controller = new AbortController();
+    this.stepController.abort();
+    this.stepController = controller;
+    this.promptedFailure = null;
+    this.setState({ session: null, retryAtMs: null, ...changes });
+    return controller.signal;
+  }
+
+  /** In the background this only closes the socket; the return to the foreground calls it again. */
+  private startAttempt(changes: Partial<ConnectionState> = {}): void {
+    this.client.suspend();
+    const signal = this.startStep(changes);
+    if (!this.context.platform.appState.isForeground()) return;
+    this.runAttempt(signal).catch((error: unknown) => {
+      if (!signal.aborted) this.handleFailure(toServerFailure(this.context, this.server, error));
+    });
+  }
+
+  private async runAttempt(signal: AbortSignal): Promise<void> {
+    const { context, client, server } = this;
+    this.setState({ networkInterface: null });
+    const networkInterface = selectServerInterface(
+      context.networkMonitor,
+      server.endpointUrl,
+      this.sessionInterface,
+    );
+    this.setState({ networkInterface });
+    // A PLC may allow a single session, so the previous one is closed first.
+    await this.pendingDisconnect;
+    const onConnectionLost = (error: Error): void =>
+      this.handleFailure(createLocalFailure('connectionLost', error.message));
+    const options = { client, server, networkInterface, signal, onConnectionLost };
+    const info = await connectServer(context, options);
+    if (signal.aborted) return;
+    this.sessionInterface = networkInterface;
+    const session = createServerSession(server.id, client, info, signal);
+    this.setState({ state: 'connected', attempt: 0, session });
+    // The trust record may have been deleted since the client checked it.
+    this.handleTrustChange(false);
+  }
+
+  private handleFailure(failure: ConnectionFailure): void {
+    const prompt = FAILURE_PROMPTS[failure.reason];
+    const isRetryable = isRetryableFailure(failure, this.server.authType);
+    if (prompt) {
+      this.startPrompt(prompt, failure);
+    } else if (isRetryable && this.server.autoReconnect) {
+      this.startRetryDelay(failure);
+    } else {
+      this.requiresManualConnect = !isRetryable && failure.stage === 'login';
+      const state = failure.reason === 'serverCertificateChanged' ? 'rejected' : 'error';
+      this.startStep({ state, lastError: failure });
+    }
+  }
+
+  private startRetryDelay(lastError: ConnectionFailure): void {
+    const delayMs = getReconnectDelayMs(this.current.attempt);
+    const attempt = this.current.attempt + 1;
+    const retryAtMs = performance.now() + delayMs;
+    const signal = this.startStep({ state: 'reconnecting', attempt, retryAtMs, lastError });
+    if (signal.aborted) return;
+    const timer = setTimeout(() => this.startAttempt(), delayMs);
+    signal.addEventListener('abort', () => clearTimeout(timer));
+  }
+
+  private startPrompt(prompt: FailurePrompt, failure: ConnectionFailure): void {
+    const signal = this.startStep({ state: 'connecting' });
+    this.promptedFailure = failure;
+    prompt(this.context, { server: this.server, failure, signal }).then(
+      // Saving an answer changes a record, and that change starts the next attempt.
+      (isAnswered) => !isAnswered && !signal.aborted && this.disconnect(),
+      (error: unknown) =>
+        !signal.aborted &&
+        this.handleFailure(createLocalFailure('credentialsUnavailable', String(error))),
+    );
+  }
+}

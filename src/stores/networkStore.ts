@@ -1,0 +1,12 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import type { NetworkInterface } from '@/platform/network';
+
+export interface NetworkState {
+  /** Replaced only when its content changes. */
+  interfaces: NetworkInterface[];
+}
+
+export function createNetworkStore(): StoreApi<NetworkState> {
+  return createStore<NetworkState>(() => ({ interfaces: [] }));
+}

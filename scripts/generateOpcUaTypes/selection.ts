@@ -111,6 +111,7 @@ export const NODE_NAMES = [
   'FiniteStateMachineType',
   'BaseDataVariableType',
   'PropertyType',
+  'DataItemType',
   'AnalogItemType',
   'BaseEventType',
   'ConditionType',

@@ -30,7 +30,7 @@ const ATTRIBUTE_IDS = [
 ];
 
 /** The properties with an enumeration's names before version 1.04 (OPC 10000-3 §5.8.3). */
-const ENUM_PROPERTY_NAMES = ['EnumStrings', 'EnumValues'];
+export const ENUM_PROPERTY_NAMES = ['EnumStrings', 'EnumValues'];
 
 /** Takes one Browse for each level of the type hierarchy and at most three further requests. */
 export async function readDataTypes(
@@ -146,7 +146,7 @@ async function addEnumPropertyValues(
 }
 
 /** EnumStrings is indexed by value, and EnumValues lists each value with its name. */
-function getPropertyEnumValues(property: DataValue | undefined): EnumValue[] | null {
+export function getPropertyEnumValues(property: DataValue | undefined): EnumValue[] | null {
   if (!Array.isArray(property?.value)) return null;
   const enumValues = property.value.flatMap((element, index) => {
     if (property.builtInType === BuiltInType.LocalizedText) {

@@ -13,7 +13,7 @@ import {
 } from 'node-opcua';
 
 import { listNodesets } from './addressSpace/listNodesets';
-import { TEST_LOGIN } from './logins';
+import { isTestLogin } from './logins';
 import { NamespaceUris } from './model/nodeIds';
 import { createServerCredentials, SERVER_DESCRIPTION } from './serverIdentity';
 import type { SimulatorOptions } from './simulatorTypes';
@@ -72,10 +72,7 @@ export function createServer(host: string, options: SimulatorOptions): OPCUAServ
       options.rejectsUserCertificates,
     ),
     allowAnonymous: options.allowAnonymous ?? true,
-    userManager: {
-      isValidUser: (username: string, password: string) =>
-        username === TEST_LOGIN.username && password === TEST_LOGIN.password,
-    },
+    userManager: { isValidUser: isTestLogin },
 
     maxConnectionsPerEndpoint: 200,
     serverCapabilities: {

@@ -1,6 +1,7 @@
 import { parseArgs } from 'node:util';
 
 import { TEST_LOGIN } from './logins';
+import { startPublishers } from './pubsub/startPublishers';
 import { runScenario } from './runScenario';
 import { startServer } from './startServer';
 import { deleteCachedKey } from './testCredentials';
@@ -13,6 +14,8 @@ async function main(): Promise<void> {
     options: {
       host: { type: 'string', default: '127.0.0.1' },
       port: { type: 'string', default: '4840' },
+      'mqtt-port': { type: 'string', default: '1883' },
+      'udp-address': { type: 'string' },
       'replace-certificate': { type: 'boolean', default: false },
     },
   });
@@ -25,10 +28,16 @@ async function main(): Promise<void> {
     hasCompanionMachines: true,
   });
   runScenario(controls);
+  const publishers = await startPublishers({
+    host: flags.host,
+    mqttPort: Number(flags['mqtt-port']),
+    udpAddress: flags['udp-address'],
+  });
 
   console.log(`OPC UA server: ${identity.endpointUrl}`);
   console.log(`  Thumbprint:  ${identity.thumbprintSha1}`);
   console.log(`  Login:       anonymous, or ${TEST_LOGIN.username} / ${TEST_LOGIN.password}`);
+  console.log(publishers.summaryLines.join('\n'));
 }
 
 main().catch((error: unknown) => {

@@ -13,6 +13,7 @@ import {
 
 import { toVariant } from './variants';
 import { LineNodeIds, NamespaceUris, splitLineNodeId } from '../model/nodeIds';
+import { getCurrentValue } from '../model/tags';
 
 const UPDATE_INTERVAL_MS = 250;
 
@@ -68,7 +69,7 @@ export class LineAddressSpace {
   setValue(variable: UAVariable, value: unknown, statusCode: number = StatusCodes.Good): void {
     const dataType = variable.getBasicDataType();
     function updateValue(): void {
-      const currentValue = typeof value === 'function' ? value(Date.now()) : value;
+      const currentValue = getCurrentValue(value);
       variable.setValueFromSource(toVariant(dataType, currentValue), coerceStatusCode(statusCode));
     }
     updateValue();

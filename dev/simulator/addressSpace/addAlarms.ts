@@ -26,6 +26,16 @@ function addAlarm(line: LineAddressSpace, definition: AlarmDefinition): void {
     optionals: definition.hasConfirmedState ? ['ConfirmedState', 'Confirm'] : [],
   });
   line.setValue(alarm.sourceName, definition.sourceName);
+
+  // node-opcua clears Retain after these two methods, even while the alarm is active.
+  function restoreRetain(): void {
+    const branch = alarm.currentBranch();
+    if (branch.getRetain() || !branch.getActiveState()) return;
+    branch.setRetain(true);
+    alarm.raiseNewBranchState(branch);
+  }
+  alarm.on('acknowledged', restoreRetain);
+  alarm.on('confirmed', restoreRetain);
 }
 
 export function addAlarms(line: LineAddressSpace): AlarmControls {

@@ -1,30 +1,14 @@
 import { makeNodeId, type UAObject } from 'node-opcua';
 
 import type { LineAddressSpace } from './LineAddressSpace';
+import { FILLER_NAMEPLATE, MachineryIds, OPERATION_COUNTERS } from '../model/companionValues';
 import { LineNodeIds } from '../model/nodeIds';
-
-const HOUR_MS = 3_600_000;
-
-/** Numeric identifiers in the Machinery namespace (OPC 40001-1). */
-const MachineryIds = { machinesFolder: 1001, executingState: 5006, processingMode: 5026 } as const;
-
-interface Nameplate {
-  Model: string;
-  SerialNumber: string;
-  YearOfConstruction: number;
-}
-
-export const FILLER_NAMEPLATE: Nameplate = {
-  Model: 'Rotary filler RF-40',
-  SerialNumber: 'RF40-22-0187',
-  YearOfConstruction: 2022,
-};
 
 /** Makes `machine` a Machinery item: adds the building blocks and lists it under Machines. */
 export function addMachineryBuildingBlocks(
   line: LineAddressSpace,
   machine: UAObject,
-  nameplate: Nameplate,
+  nameplate: typeof FILLER_NAMEPLATE,
 ): void {
   const machineryIndex = line.getNamespace('machinery').index;
   const diIndex = line.getNamespace('di').index;
@@ -46,9 +30,7 @@ export function addMachineryBuildingBlocks(
 
   addBlock('MachineIdentificationType', diIndex, 'Identification', {
     ...nameplate,
-    Manufacturer: 'Example Machines GmbH',
     ProductInstanceUri: `urn:example:machines:${nameplate.SerialNumber}`,
-    Location: 'Hall 2',
   });
   addBlock('MachineryItemState_StateMachineType', machineryIndex, 'MachineryItemState', {
     CurrentState: 'Executing',
@@ -58,10 +40,7 @@ export function addMachineryBuildingBlocks(
     CurrentState: 'Processing',
     'CurrentState.Id': makeNodeId(MachineryIds.processingMode, machineryIndex),
   });
-  addBlock('MachineryOperationCounterType', diIndex, 'OperationCounters', {
-    PowerOnDuration: 17_530 * HOUR_MS,
-    OperationDuration: 14_206 * HOUR_MS,
-  });
+  addBlock('MachineryOperationCounterType', diIndex, 'OperationCounters', OPERATION_COUNTERS);
   machine.addReference({
     referenceType: 'Organizes',
     isForward: false,
@@ -72,6 +51,7 @@ export function addMachineryBuildingBlocks(
 export function addLabeller(line: LineAddressSpace): void {
   const objectType = line.getObjectType('standard', 'BaseObjectType');
   addMachineryBuildingBlocks(line, line.addMachine(LineNodeIds.labeller, objectType), {
+    ...FILLER_NAMEPLATE,
     Model: 'Wrap-around labeller WL-12',
     SerialNumber: 'WL12-21-0342',
     YearOfConstruction: 2021,

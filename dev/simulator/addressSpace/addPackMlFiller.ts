@@ -3,20 +3,20 @@ import { type ExtensionObject, makeNodeId, Range, type UAObject } from 'node-opc
 
 import { createUnit } from './addTag';
 import { getDescendant, type LineAddressSpace } from './LineAddressSpace';
+import {
+  getDefectCount,
+  getMachineSpeed,
+  MACHINE_SPEED,
+  PackMlIds,
+  PRODUCE_MODE,
+} from '../model/companionValues';
 import { LineNodeIds, LineTypeIds } from '../model/nodeIds';
 import {
   getActiveStates,
   PACKML_STATE_MACHINES,
   type PackMlStateName,
 } from '../model/packMlStates';
-import { createSignal, getBottleCount } from '../model/signals';
-
-/** Numeric identifiers in the PackML namespace (OPC 30050). */
-const PackMlIds = { modeEnumeration: 11, countDataType: 14, objectsFolder: 72 } as const;
-const PRODUCE_MODE = 1;
-const BOTTLES_PER_DEFECT = 870;
-
-const getMachineSpeed = createSignal(296, 0, [4, 19]);
+import { getBottleCount } from '../model/signals';
 
 export function setPackMlState(line: LineAddressSpace, stateName: PackMlStateName): void {
   const packMlIndex = line.getNamespace('packMl').index;
@@ -47,20 +47,19 @@ export function addPackMlFiller(line: LineAddressSpace): UAObject {
     return [line.addressSpace.constructExtensionObject(dataTypeId, fields)];
   }
 
-  const speedRange = new Range({ low: 0, high: 400 });
+  const speedRange = new Range(MACHINE_SPEED.range);
   const values = {
     'Status.UnitModeCurrent': PRODUCE_MODE,
     'Status.UnitSupportedModes': makeNodeId(PackMlIds.modeEnumeration, packMlIndex),
-    'Status.MachSpeed': 300,
+    'Status.MachSpeed': MACHINE_SPEED.setpoint,
     'Status.MachSpeed.EURange': speedRange,
-    'Status.MachSpeed.EngineeringUnits': createUnit('per min'),
+    'Status.MachSpeed.EngineeringUnits': createUnit(MACHINE_SPEED.unit),
     'Status.CurMachSpeed.EURange': speedRange,
-    'Status.CurMachSpeed.EngineeringUnits': createUnit('per min'),
+    'Status.CurMachSpeed.EngineeringUnits': createUnit(MACHINE_SPEED.unit),
     'Status.EquipmentBlocked': false,
-    'Admin.MachDesignSpeed': 400,
+    'Admin.MachDesignSpeed': MACHINE_SPEED.range.high,
     'Admin.ProdProcessedCount': (timeMs: number) => createCounters(getBottleCount(timeMs)),
-    'Admin.ProdDefectiveCount': (timeMs: number) =>
-      createCounters(Math.floor(getBottleCount(timeMs) / BOTTLES_PER_DEFECT)),
+    'Admin.ProdDefectiveCount': (timeMs: number) => createCounters(getDefectCount(timeMs)),
   };
   const fillerType = line.getNamespace('line').addObjectType({
     nodeId: line.resolveNodeId(LineTypeIds.fillerType),

@@ -14,7 +14,7 @@ import type { LineAddressSpace } from './LineAddressSpace';
 import { toVariant } from './variants';
 import type { HistorySource } from '../model/history';
 import { getDataTypeId } from '../model/methods';
-import type { TagDefinition } from '../model/tags';
+import { getCurrentValue, type TagDefinition } from '../model/tags';
 
 type EUInformation = ReturnType<typeof makeEUInformation>;
 
@@ -67,7 +67,7 @@ export function addTag(
 ): void {
   const nodeId = line.resolveNodeId(location.nodeId);
   const dataType = DataType[tag.typeName];
-  const initialValue = typeof tag.value === 'function' ? tag.value(Date.now()) : tag.value;
+  const initialValue = getCurrentValue(tag.value);
   const variable = line.addressSpace.getNamespace(nodeId.namespace).addVariable({
     nodeId,
     componentOf: location.parent,

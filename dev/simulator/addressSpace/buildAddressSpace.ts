@@ -1,7 +1,7 @@
 import { type AddressSpace, EventNotifierFlags, type UAObject, type UAVariable } from 'node-opcua';
 
 import { addAlarms } from './addAlarms';
-import { addLabeller, addMachineryBuildingBlocks, FILLER_NAMEPLATE } from './addMachinery';
+import { addLabeller, addMachineryBuildingBlocks } from './addMachinery';
 import { addMethods } from './addMethods';
 import { addPackMlFiller, setPackMlState } from './addPackMlFiller';
 import { addPalletizer } from './addPalletizer';
@@ -10,6 +10,7 @@ import { addTag } from './addTag';
 import { addTestNodes } from './addTestNodes';
 import { LineAddressSpace } from './LineAddressSpace';
 import { fromVariant } from './variants';
+import { FILLER_NAMEPLATE } from '../model/companionValues';
 import { LineNodeIds, splitLineNodeId } from '../model/nodeIds';
 import { LINE_TAGS } from '../model/tags';
 import type { LineControls, SimulatorOptions } from '../simulatorTypes';

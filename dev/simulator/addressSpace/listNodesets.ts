@@ -2,10 +2,9 @@ import path from 'node:path';
 
 import { nodesets, type NodesetSource } from 'node-opcua';
 
-import { NamespaceUris } from '../model/nodeIds';
+import { EXTRA_NAMESPACE_URI, NamespaceUris } from '../model/nodeIds';
 import type { SimulatorOptions } from '../simulatorTypes';
 
-const EXTRA_NAMESPACE_URI = 'urn:panelprobe:simulator:extra';
 const COMPANION_NODESETS = [
   nodesets.di,
   nodesets.ia,

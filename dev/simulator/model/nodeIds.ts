@@ -13,6 +13,9 @@ export const NamespaceUris = {
   robotics: 'http://opcfoundation.org/UA/Robotics/',
 } as const;
 
+/** Inserted at index 2 to shift the indexes, as a reconfigured server does. */
+export const EXTRA_NAMESPACE_URI = 'urn:panelprobe:simulator:extra';
+
 /** Returns a Siemens-style NodeId such as `ns=3;s="Filler"."SpeedSP"`. */
 export function getLineNodeId(...browseNames: string[]): NodeId {
   return `ns=3;s=${browseNames.map((browseName) => `"${browseName}"`).join('.')}`;

@@ -6,18 +6,21 @@ export const PACKML_STATE_MACHINES = [
   {
     browseName: 'BaseStateMachine',
     typeId: 3,
+    typeName: 'PackMLBaseStateMachineType',
     stateIds: { Aborting: 61, Aborted: 62 },
     parentState: { name: 'Cleared', id: 71 },
   },
   {
     browseName: 'MachineState',
     typeId: 2,
+    typeName: 'PackMLMachineStateMachineType',
     stateIds: { Clearing: 55, Stopped: 53, Stopping: 54 },
     parentState: { name: 'Running', id: 75 },
   },
   {
     browseName: 'ExecuteState',
     typeId: 1,
+    typeName: 'PackMLExecuteStateMachineType',
     stateIds: {
       Resetting: 27,
       Idle: 28,

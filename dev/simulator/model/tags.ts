@@ -26,6 +26,10 @@ export interface TagDefinition {
   history?: HistorySource;
 }
 
+export function getCurrentValue<Value>(source: Value | ((timeMs: number) => Value)): Value {
+  return source instanceof Function ? source(Date.now()) : source;
+}
+
 const getTankLevel = createSignal(62, 1, [16, 21_600], [7, 7_700], [2, 410], [0.8, 13]);
 const getTemperature = createSignal(4.2, 2, [0.4, 5_300], [0.1, 170], [0.06, 11]);
 const getTorque = createSignal(1.8, 2, [0.12, 7]);

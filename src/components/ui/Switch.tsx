@@ -1,7 +1,16 @@
 import type { ReactElement } from 'react';
-import { Switch as NativeSwitch } from 'react-native';
+import { View } from 'react-native';
+import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
+import { tv } from 'tailwind-variants';
 
-import { usePlatform } from '@/hooks/useDependencies';
+import { HapticPressable } from './HapticPressable';
+
+const THUMB_TRAVEL = 20;
+
+const trackStyles = tv({
+  base: 'h-7 w-12 items-start rounded-full p-0.5',
+  variants: { value: { true: 'bg-primary', false: 'bg-stale' } },
+});
 
 export interface SwitchProps {
   accessibilityLabel: string;
@@ -10,23 +19,22 @@ export interface SwitchProps {
 }
 
 export function Switch({ accessibilityLabel, value, onChange }: SwitchProps): ReactElement {
-  const { device } = usePlatform();
-
-  function handleValueChange(newValue: boolean): void {
-    device.playHaptic('selection');
-    onChange(newValue);
-  }
-
+  const thumbStyle = useAnimatedStyle(() => ({
+    transform: [{ translateX: withTiming(value ? THUMB_TRAVEL : 0, { duration: 150 }) }],
+  }));
   return (
-    <NativeSwitch
+    <HapticPressable
+      role="switch"
       aria-label={accessibilityLabel}
-      value={value}
-      hitSlop={12}
-      trackColorOnClassName="accent-primary"
-      trackColorOffClassName="accent-stale"
-      ios_backgroundColorClassName="accent-stale"
-      thumbColorClassName="accent-white"
-      onValueChange={handleValueChange}
-    />
+      aria-checked={value}
+      className="min-h-11 justify-center active:opacity-80"
+      onPress={() => onChange(!value)}
+    >
+      <View className={trackStyles({ value })}>
+        <Animated.View style={thumbStyle}>
+          <View className="size-6 rounded-full bg-white" />
+        </Animated.View>
+      </View>
+    </HapticPressable>
   );
 }

@@ -14,9 +14,9 @@ interface SwitchRowProps extends Omit<SwitchProps, 'accessibilityLabel'> {
 
 export function SwitchRow({ title, subtitle, icon, ...props }: SwitchRowProps): ReactElement {
   return (
-    <View className="min-h-13 flex-row items-center gap-3 px-4 py-2.5">
+    <View className="min-h-13 flex-row items-center gap-3 px-4">
       {icon && <Icon icon={icon} />}
-      <View className="flex-1">
+      <View className="flex-1 py-2.5">
         <Text>{title}</Text>
         {subtitle !== undefined && (
           <Text variant="secondary" color="foreground-muted">
@@ -24,9 +24,7 @@ export function SwitchRow({ title, subtitle, icon, ...props }: SwitchRowProps): 
           </Text>
         )}
       </View>
-      <View>
-        <Switch accessibilityLabel={title} {...props} />
-      </View>
+      <Switch accessibilityLabel={title} {...props} />
     </View>
   );
 }

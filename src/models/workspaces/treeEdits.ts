@@ -1,10 +1,11 @@
-import { removeRecord } from '@/lib/records';
-import { getNextSortIndex } from '@/lib/sortIndex';
+import { removeRecord, updateRecord } from '@/lib/records';
+import { applySortOrder, getNextSortIndex } from '@/lib/sortIndex';
 import type { Category, MonitorTable } from '@/models/records/monitoring';
 import type { WorkspaceDocument } from '@/models/records/workspace';
 
 /** The collections that form the three levels of the workspace tree. */
 export type TreeLevel = 'servers' | 'categories' | 'tables';
+export type TreeItem = WorkspaceDocument[TreeLevel][number];
 
 export function addCategory(
   document: WorkspaceDocument,
@@ -23,6 +24,23 @@ export function addTable(
   return { ...document, tables: [...document.tables, { ...table, cyclic: true, sortIndex }] };
 }
 
+export function renameTreeRecord(
+  document: WorkspaceDocument,
+  level: TreeLevel,
+  id: string,
+  name: string,
+): WorkspaceDocument {
+  return { ...document, [level]: updateRecord<TreeItem>(document[level], id, { name }) };
+}
+
+export function reorderTreeRecords(
+  document: WorkspaceDocument,
+  level: TreeLevel,
+  orderedIds: readonly string[],
+): WorkspaceDocument {
+  return { ...document, [level]: applySortOrder<TreeItem>(document[level], orderedIds) };
+}
+
 function getIds(records: readonly { id: string }[]): Set<string> {
   return new Set(records.map((record) => record.id));
 }
@@ -33,7 +51,7 @@ export function deleteTreeRecord(
   level: TreeLevel,
   id: string,
 ): WorkspaceDocument {
-  const remaining = { ...document, [level]: removeRecord<{ id: string }>(document[level], id) };
+  const remaining = { ...document, [level]: removeRecord<TreeItem>(document[level], id) };
   const serverIds = getIds(remaining.servers);
   const categories = remaining.categories.filter(({ serverId }) => serverIds.has(serverId));
   const categoryIds = getIds(categories);

@@ -22,7 +22,7 @@ export interface TcpDriverSocket {
   destroy(): void;
 }
 
-/** Starts a connection with one socket library. Never calls `listener` synchronously. */
+/** Connects with one socket library. It may throw, but never calls `listener` synchronously. */
 export type TcpDriver = (
   options: TcpConnectOptions,
   listener: TcpDriverListener,
@@ -77,7 +77,7 @@ class ManagedTcpSocket implements TcpSocket {
       try {
         this.driverSocket = driver(options, this.createDriverListener(settleConnect));
       } catch (error) {
-        settleConnect(new TcpError('unknown', `${operation} failed: ${String(error)}`));
+        settleConnect(error instanceof TcpError ? error : new TcpError('unknown', String(error)));
       }
     });
   }

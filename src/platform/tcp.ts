@@ -28,7 +28,7 @@ export interface TcpSocketListener {
 
 export interface TcpSocket {
   readonly localAddress: string | null;
-  /** The peer's leaf certificate, or `null` without TLS. */
+  /** The peer's leaf certificate. `null` without TLS, and on iOS with `verified` TLS. */
   readonly peerCertificateDer: Uint8Array | null;
   /** Queues `bytes`, which the caller must not modify afterwards. Ignored on a closed socket. */
   write(bytes: Uint8Array): void;

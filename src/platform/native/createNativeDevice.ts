@@ -1,0 +1,39 @@
+import { setStringAsync } from 'expo-clipboard';
+import * as Haptics from 'expo-haptics';
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
+import { getLocales } from 'expo-localization';
+
+import type { DeviceProvider, HapticKind } from '../device';
+
+const HAPTIC_FUNCTIONS: Record<HapticKind, () => Promise<void>> = {
+  selection: () => Haptics.selectionAsync(),
+  impact: () => Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Light),
+  success: () => Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success),
+  warning: () => Haptics.notificationAsync(Haptics.NotificationFeedbackType.Warning),
+  error: () => Haptics.notificationAsync(Haptics.NotificationFeedbackType.Error),
+};
+
+/** Haptics and wake locks fail without a vibrator or a current activity; the app needs neither. */
+function ignoreRejection(promise: Promise<void>): void {
+  promise.catch(() => undefined);
+}
+
+export function createNativeDevice(): DeviceProvider {
+  let nextWakeLockId = 1;
+  return {
+    playHaptic: (kind) => ignoreRejection(HAPTIC_FUNCTIONS[kind]()),
+
+    async copyText(text) {
+      await setStringAsync(text);
+    },
+
+    acquireWakeLock() {
+      // The display stays on until every tag is deactivated.
+      const tag = `wakeLock-${nextWakeLockId++}`;
+      ignoreRejection(activateKeepAwakeAsync(tag));
+      return () => ignoreRejection(deactivateKeepAwake(tag));
+    },
+
+    getDigitGroupingSeparator: () => getLocales()[0].digitGroupingSeparator ?? ',',
+  };
+}

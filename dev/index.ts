@@ -1,14 +1,13 @@
 import '@expo/metro-runtime';
 
+import { createOpcUaClient } from '@/opcua/createOpcUaClient';
 import type { Platform } from '@/platform/Platform';
 import { createPubSubTransport } from '@/pubsub/createPubSubTransport';
 import { registerApp } from '@/registerApp';
-import { TextInput } from 'react-native';
-
-import { createOpcUaClient } from '@/opcua/createOpcUaClient';
 
 import { DEFAULT_BRIDGE_PORT } from './bridge/bridgeProtocol';
 import { type BrowserPlatform, createBrowserPlatform } from './browser/createBrowserPlatform';
+import { emulateNativeBehavior } from './browser/emulateNativeBehavior';
 import { installDemoWorkspace } from './demo/installDemoWorkspace';
 
 declare global {
@@ -34,8 +33,7 @@ function createDemoPlatform(platform: Platform): Platform {
   };
 }
 
-// BottomSheetTextInput calls `currentlyFocusedInput`, which react-native-web has by its old name.
-Object.assign(TextInput.State, { currentlyFocusedInput: TextInput.State.currentlyFocusedField });
+emulateNativeBehavior();
 
 const platform = createBrowserPlatform(window.previewBridgePort ?? DEFAULT_BRIDGE_PORT);
 const isDemo = new URLSearchParams(window.location.search).has('demo');

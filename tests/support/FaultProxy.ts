@@ -6,6 +6,7 @@ import { getMessageType } from '@/opcua/transport/connectionProtocol';
 import { FrameReader } from '@/opcua/transport/FrameReader';
 
 import { type LoopbackListener, startLoopbackListener } from './loopbackListener';
+import { waitUntil } from './waitUntil';
 
 /** The offset of the identifier of the four-byte encoding id that starts an unencrypted body. */
 const ENCODING_ID_OFFSET = 26;
@@ -67,6 +68,39 @@ export class FaultProxy {
 
   getRequests(name: string): ProxiedFrame[] {
     return this.frames.filter((frame) => frame.sender === 'client' && frame.name === name);
+  }
+
+  /** Waits until the server has answered every request with `name`, and at least one. */
+  waitForResponses(name: string): Promise<void> {
+    return waitUntil(() => {
+      const frameCount = this.frames.filter((frame) => frame.name === name).length;
+      return frameCount > 0 && frameCount === 2 * this.getRequests(name).length;
+    });
+  }
+
+  hasRelayedText(text: string): boolean {
+    return Buffer.concat(this.frames.map(({ bytes }) => bytes)).includes(text);
+  }
+
+  /**
+   * Holds back the first response that matches `isFirstStalled`, and all later ones. Resolves when
+   * that response has arrived, with a function that forwards them and ends the stall.
+   */
+  stallResponses(isFirstStalled: (frame: ProxiedFrame) => boolean): Promise<() => void> {
+    const pendingForwards: (() => void)[] = [];
+    const resumeResponses = (): void => {
+      this.interceptFrame = null;
+      pendingForwards.forEach((forward) => forward());
+    };
+    return new Promise((resolve) => {
+      this.interceptFrame = (frame, forward) => {
+        const isStalled =
+          frame.sender === 'server' && (pendingForwards.length > 0 || isFirstStalled(frame));
+        if (!isStalled) return forward();
+        pendingForwards.push(forward);
+        resolve(resumeResponses);
+      };
+    });
   }
 
   /** Sends a TCP reset to each client. */

@@ -52,9 +52,11 @@ export class Connection {
       this.login = this.logIn(trustedChannel);
       return await this.startServices(await this.login, trustedChannel);
     } catch (error) {
-      const connectError = toConnectError(this.endReason ?? error, this.progress);
+      // A refusal takes precedence, because a server may close the socket right after it.
+      const isRefusal = error instanceof ServiceError || error instanceof ChannelError;
+      const cause = isRefusal ? error : (this.endReason ?? error);
       void this.closeChannel();
-      throw connectError;
+      throw toConnectError(cause, this.progress);
     }
   }
 
@@ -68,14 +70,15 @@ export class Connection {
   takeSession(): Session | null {
     const { session } = this;
     this.session = null;
-    return session?.canReactivate() ? session : null;
+    return session?.isActivated ? session : null;
   }
 
   /** Closes the session, on a new channel if its own is gone. Never rejects. */
   async close(): Promise<void> {
     await this.closeChannel();
     const session = this.takeSession();
-    if (session) await new Connection(this.context, this.options, session).closeDetachedSession();
+    if (!session || session.hasExpired()) return;
+    await new Connection(this.context, this.options, session).closeDetachedSession();
   }
 
   private async openChannel(): Promise<TrustedChannel> {
@@ -97,7 +100,7 @@ export class Connection {
     if (previousSession) return previousSession;
     const session = await this.createSession(trustedChannel);
     this.throwIfEnded();
-    this.progress.isSendingUserCredentials = this.options.userIdentity.authType !== 'anonymous';
+    this.progress.sentAuthType = this.options.userIdentity.authType;
     await session.activate(trustedChannel);
     return session;
   }

@@ -46,15 +46,15 @@ function serializeSessionBinding(endpoint: SelectedEndpoint): string {
 /** A session on the server, which can outlive its channel (OPC 10000-4 §5.7). */
 export class Session {
   readonly timeoutMs: number;
+  /** False before the first activation, after closing, and while `serverNonce` may be outdated. */
+  isActivated = false;
 
   private readonly authenticationToken: NodeId;
   private readonly binding: string;
   private readonly maxRequestMessageSize: number;
   private channel: SecureChannel;
   private serverNonce: Uint8Array | null;
-  /** False before the first activation, after closing, and while `serverNonce` may be outdated. */
-  private isActivated = false;
-  private lastRequestTimeMs = performance.now();
+  private lastResponseTimeMs = performance.now();
 
   constructor(
     private readonly context: ClientContext,
@@ -72,9 +72,8 @@ export class Session {
     this.serverNonce = response.serverNonce;
   }
 
-  /** Whether the server may still have the session and accept it on a new channel. */
-  canReactivate(): boolean {
-    return this.isActivated && performance.now() - this.lastRequestTimeMs < this.timeoutMs;
+  hasExpired(): boolean {
+    return performance.now() - this.lastResponseTimeMs > this.timeoutMs;
   }
 
   matchesEndpoint(endpoint: SelectedEndpoint): boolean {
@@ -98,9 +97,10 @@ export class Session {
     request: Request,
     timeoutMs: number,
   ): Promise<Response> {
-    this.lastRequestTimeMs = performance.now();
     const options = { authenticationToken: this.authenticationToken, timeoutMs };
-    return (await this.channel.sendRequest(service, request, options)).response;
+    const { response } = await this.channel.sendRequest(service, request, options);
+    this.lastResponseTimeMs = performance.now();
+    return response;
   }
 
   /** Never rejects. If the server does not answer, the session can still be reactivated. */

@@ -2,6 +2,7 @@ import { UserError } from '@/lib/UserError';
 import { TcpError, type TcpErrorReason } from '@/platform/tcp';
 
 import type { StatusCode } from '../builtInTypes';
+import type { AuthType } from '../connectionTypes';
 import {
   ChannelError,
   ConnectError,
@@ -15,8 +16,8 @@ import { getStatusName } from '../statusCodes';
 
 /** What a connect has learned so far. Each step updates it, so that a failure can be explained. */
 export interface ConnectProgress extends Omit<ConnectErrorDetails, 'reason' | 'statusCode'> {
-  /** Whether a certificate status may refer to the user's credentials, not the application's. */
-  isSendingUserCredentials?: boolean;
+  hasSentClientCertificate?: boolean;
+  sentAuthType?: AuthType;
 }
 
 const REASONS_BY_TCP_REASON: Partial<Record<TcpErrorReason, ConnectErrorReason>> = {
@@ -57,10 +58,15 @@ function getStatusReason(statusCode: StatusCode, progress: ConnectProgress): Con
   const statusName = getStatusName(statusCode);
   const knownReason = REASONS_BY_STATUS_NAME[statusName];
   if (knownReason) return knownReason;
-  if (statusName === 'BadSecurityChecksFailed' || statusName.startsWith('BadCertificate')) {
-    return progress.isSendingUserCredentials ? 'userRejected' : 'clientCertificateRejected';
+
+  // The remaining codes do not name a credential, so they refer to the last one that fits.
+  const isCertificateStatus = statusName.startsWith('BadCertificate');
+  if (!isCertificateStatus && statusName !== 'BadSecurityChecksFailed') return 'serviceRefused';
+  const { sentAuthType, hasSentClientCertificate } = progress;
+  if (sentAuthType === 'certificate' || (sentAuthType === 'username' && !isCertificateStatus)) {
+    return 'userRejected';
   }
-  return 'serviceRefused';
+  return hasSentClientCertificate ? 'clientCertificateRejected' : 'serviceRefused';
 }
 
 function getErrorReason(error: unknown, progress: ConnectProgress): ConnectErrorReason {

@@ -34,7 +34,10 @@ export async function openTrustedChannel(
     { tcp, networkInterface: options.networkInterface, timeoutMs: connectTimeoutMs, signal },
   );
   await channel.connect(endpoint.url);
-  if (endpoint.security) progress.stage = 'certificate';
+  if (endpoint.security) {
+    progress.stage = 'certificate';
+    progress.hasSentClientCertificate = true;
+  }
   await channel.open();
   return { channel, endpoint };
 }

@@ -117,27 +117,30 @@ export class TagPoller {
     if (!options || !session || !this.isActive()) return;
 
     const startTimeMs = performance.now();
+    const retriesBrokenLinks = startTimeMs >= this.nextRelinkTimeMs;
     const overdueTimer = setTimeout(() => this.markOverdue(), OVERDUE_TIMEOUT_MS);
-    const changes = await this.readChanges({ ...options, session }).catch((error: unknown) => ({
-      isLive: false,
-      errorMessage: describeRequestError(error),
-    }));
+    const changes = await this.readChanges({ ...options, session }, retriesBrokenLinks).catch(
+      (error: unknown) => ({ isLive: false, errorMessage: describeRequestError(error) }),
+    );
     clearTimeout(overdueTimer);
     if (revision !== this.revision) return;
 
     // A queued poll may have been requested for the same tags after this one had read them.
     if (!this.queuedPoll) this.requestedTagIds.clear();
+    if (retriesBrokenLinks && changes.errorMessage === null) {
+      this.nextRelinkTimeMs = startTimeMs + RELINK_INTERVAL_MS;
+    }
     this.wasInterrupted = !changes.isLive;
     if (options.isCyclic) this.schedulePoll(startTimeMs + options.pollMs);
     this.store.setState(changes);
   }
 
-  private async readChanges(options: TagPollerOptions & TagSource): Promise<TagValueState> {
+  private async readChanges(
+    options: TagPollerOptions & TagSource,
+    retriesBrokenLinks: boolean,
+  ): Promise<TagValueState> {
     const { isCyclic, tags } = options;
     const previous = this.store.getState();
-    const retriesBrokenLinks = performance.now() >= this.nextRelinkTimeMs;
-    if (retriesBrokenLinks) this.nextRelinkTimeMs = performance.now() + RELINK_INTERVAL_MS;
-
     const linkedReadings = await updateLinks(options, previous.readings, retriesBrokenLinks);
     const dueTags = isCyclic ? tags : tags.filter(({ id }) => this.requestedTagIds.has(id));
     const source = { ...options, tags: dueTags };

@@ -1,7 +1,17 @@
 import type { TrustedServer } from '@/models/records/certificates';
 import type { Settings } from '@/models/records/settings';
+import { normalizeEndpointUrl } from '@/opcua/endpointUrl';
 
 export type TrustDecision = 'accept' | 'ask' | 'reject';
+
+/** Returns `null` for an invalid address, which an edited workspace file can hold. */
+export function getTrustKey(endpointUrl: string): string | null {
+  try {
+    return normalizeEndpointUrl(endpointUrl);
+  } catch {
+    return null;
+  }
+}
 
 /** `trustKey` is the normalised URL of a server or broker. */
 export function findTrustedServer(

@@ -11,7 +11,9 @@ import { selectServerInterface } from './selectServerInterface';
 import { ServerConnection } from './ServerConnection';
 import { updateServerRecord } from './updateServerRecord';
 
-export type EndpointsResult = { endpoints: Endpoint[] } | { failure: ConnectionFailure };
+export type EndpointsResult =
+  | { endpoints: Endpoint[]; failure?: undefined }
+  | { endpoints?: undefined; failure: ConnectionFailure };
 
 /**
  * Holds at most one session for each server of the active workspace, and follows changes of the

@@ -18,3 +18,10 @@ export function saveTrust(
     });
   }
 }
+
+export function deleteTrust(settingsRepository: SettingsRepository, trustKey: string): void {
+  const { trustedServers } = settingsRepository.store.getState();
+  settingsRepository.updateSettings({
+    trustedServers: trustedServers.filter(({ endpointUrl }) => endpointUrl !== trustKey),
+  });
+}

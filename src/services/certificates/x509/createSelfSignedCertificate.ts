@@ -6,8 +6,9 @@ import type { CertificateBundle } from '@/models/certificates/CertificateBundle'
 import type { CryptoProvider } from '@/platform/crypto';
 
 import { AltNameType, createCertificateBundle } from './certificateFields';
+import { type Asn1, encodeDer, getFields } from './derStructures';
 
-const { asn1, pki, util } = forge;
+const { pki, util } = forge;
 
 /** Every supported policy allows this size, and small PLCs verify it fastest. */
 const KEY_BIT_LENGTH = 2_048;
@@ -70,11 +71,11 @@ export async function createSelfSignedCertificate(
   certificate.signatureOid = SHA256_WITH_RSA_OID;
   certificate.siginfo.algorithmOid = SHA256_WITH_RSA_OID;
 
-  const [tbsCertificate] = pki.certificateToAsn1(certificate).value as [forge.asn1.Asn1];
-  const signedBytes = util.binary.raw.decode(asn1.toDer(tbsCertificate).getBytes());
+  const [tbsCertificate] = getFields(pki.certificateToAsn1(certificate)) as [Asn1];
+  const signedBytes = util.binary.raw.decode(encodeDer(tbsCertificate));
   certificate.signature = util.binary.raw.encode(
     crypto.importPrivateKey(privateKeyPem).createSignature('pkcs1Sha256', signedBytes),
   );
-  const certificateDer = asn1.toDer(pki.certificateToAsn1(certificate)).getBytes();
+  const certificateDer = encodeDer(pki.certificateToAsn1(certificate));
   return createCertificateBundle(crypto, [certificateDer], privateKeyPem);
 }

@@ -1,0 +1,1 @@
+export { ServerEditScreen as default } from '@/components/serverEdit/ServerEditScreen';

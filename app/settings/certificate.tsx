@@ -1,0 +1,1 @@
+export { ClientCertificateScreen as default } from '@/components/certificates/ClientCertificateScreen';

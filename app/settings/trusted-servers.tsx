@@ -1,0 +1,1 @@
+export { TrustedServersScreen as default } from '@/components/certificates/TrustedServersScreen';

@@ -1,0 +1,1 @@
+export { DashboardListScreen as default } from '@/components/dashboards/DashboardListScreen';

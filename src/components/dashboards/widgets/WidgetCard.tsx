@@ -1,0 +1,84 @@
+import { memo, type PropsWithChildren, type ReactElement, type ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Card } from '@/components/ui/Card';
+import { Text } from '@/components/ui/Text';
+import type { WidgetReading } from '@/stores/nodeWidgetStore';
+
+import { StateBadge } from './StateBadge';
+import { getHeaderHeight, type WidgetProps } from './widgetProps';
+import { formatReading, getUnit, getWidgetState, hasLiveAlarm, WIDGET_STATES } from './widgetState';
+
+/** Below this width, the text of a badge would leave no room for the label. */
+const MIN_BADGE_TEXT_WIDTH = 160;
+
+const WidgetLabel = memo(function WidgetLabel({ label }: { label: string }): ReactElement {
+  return (
+    <Text
+      variant="secondary"
+      font="medium"
+      color="foreground-muted"
+      numberOfLines={1}
+      className="flex-1"
+    >
+      {label}
+    </Text>
+  );
+});
+
+/** Returns text such as `Temp, 85.0 °C, High`. */
+function getAccessibilityLabel(widget: WidgetProps['widget'], reading: WidgetReading): string {
+  const state = getWidgetState(reading);
+  const valueText = `${formatReading(reading, widget.decimals)} ${getUnit(widget, reading)}`.trim();
+  return [
+    widget.label,
+    reading.dataValue && valueText,
+    state !== 'normal' && WIDGET_STATES[state].label,
+  ]
+    .filter(Boolean)
+    .join(', ');
+}
+
+interface WidgetCardProps extends Omit<WidgetProps, 'thresholds'>, PropsWithChildren {
+  /** `null` for a widget without a value of its own. */
+  reading: WidgetReading | null;
+  /** Shown at the end of the header. */
+  accessory?: ReactNode;
+}
+
+/** The surface of a widget, with its label and state. It is red during a live alarm. */
+export function WidgetCard({
+  widget,
+  reading,
+  width,
+  height,
+  fontScale,
+  accessory,
+  children,
+}: WidgetCardProps): ReactElement {
+  return (
+    <Card
+      testID={`widget-${widget.label}`}
+      aria-label={reading ? getAccessibilityLabel(widget, reading) : undefined}
+      tone={hasLiveAlarm(reading) ? 'danger' : 'neutral'}
+      className="px-3 py-2"
+      style={{ width, height }}
+    >
+      <View
+        className="flex-row items-center gap-1.5"
+        style={{ height: getHeaderHeight(fontScale) }}
+      >
+        <WidgetLabel label={widget.label} />
+        {reading && (
+          <StateBadge
+            state={getWidgetState(reading)}
+            lastReceivedAtMs={reading.lastReceivedAtMs}
+            isCompact={width < MIN_BADGE_TEXT_WIDTH * fontScale}
+          />
+        )}
+        {accessory}
+      </View>
+      <View className="flex-1 justify-center">{children}</View>
+    </Card>
+  );
+}

@@ -1,0 +1,55 @@
+import { getWriterKey } from '@/models/pubsub/fieldAddress';
+import type { PubSubField } from '@/models/records/pubSub';
+import type { DataValue } from '@/opcua/builtInTypes';
+
+import type { DashboardTemplate, FrameTemplate, WidgetTemplate } from './dashboardEdits';
+import { listThresholds, suggestScale } from './widgetScale';
+import { DEFAULT_DECIMALS, DEFAULT_LOG_LABEL } from './widgetTypes';
+import { getPlottedValue, isFloatingPoint, suggestDecimals } from './widgetValue';
+
+interface SelectedField {
+  record: PubSubField;
+  /** The latest value, if any. */
+  dataValue: DataValue | null;
+}
+
+const ALARM_FRAME: FrameTemplate = {
+  title: 'Alarms',
+  widgets: [
+    { type: 'eventLog', binding: null, label: DEFAULT_LOG_LABEL, decimals: DEFAULT_DECIMALS },
+  ],
+};
+
+/** A field with thresholds gets a gauge, another measurement a sparkline, and the rest a number. */
+function createFieldWidget({ record, dataValue }: SelectedField): WidgetTemplate {
+  const value = getPlottedValue(dataValue);
+  const settings = {
+    binding: { kind: 'field', sourceId: record.sourceId, fieldId: record.id },
+    label: record.name,
+    decimals: suggestDecimals(value),
+  } as const;
+  if (listThresholds(record).length > 0) {
+    return { ...settings, type: 'gauge', ...suggestScale(value, record) };
+  }
+  const isMeasurement = dataValue && isFloatingPoint(dataValue) && !Number.isNaN(value);
+  return isMeasurement
+    ? { ...settings, type: 'sparkline', w: 3, h: 6 }
+    : { ...settings, type: 'number' };
+}
+
+/** Returns a frame for each DataSetWriter of `fields`, followed by an alarm log. */
+export function createFieldDashboard(
+  name: string,
+  fields: readonly SelectedField[],
+): DashboardTemplate {
+  const framesByWriterKey = new Map<string, FrameTemplate>();
+  for (const field of fields) {
+    const { dataSetWriterId } = field.record;
+    const writerKey = getWriterKey(field.record);
+    const title = dataSetWriterId === null ? 'Values' : `Writer ${dataSetWriterId}`;
+    const frame = framesByWriterKey.get(writerKey) ?? { title, widgets: [] };
+    frame.widgets.push(createFieldWidget(field));
+    framesByWriterKey.set(writerKey, frame);
+  }
+  return { name, kind: 'pubsub', frames: [...framesByWriterKey.values(), ALARM_FRAME] };
+}

@@ -1,0 +1,73 @@
+import { scaleLinear } from 'd3-scale';
+
+import { clamp } from '@/lib/clamp';
+import type { VariableDetails } from '@/models/nodes/variableDetails';
+import type { Thresholds } from '@/models/records/common';
+
+export interface Scale {
+  min: number;
+  max: number;
+}
+
+export const DEFAULT_SCALE: Scale = { min: 0, max: 100 };
+const SUGGESTED_MARGIN_RATIO = 1.15;
+const SUGGESTED_TICK_COUNT = 4;
+const MAX_LIMIT_LENGTH = 6;
+
+/** Completes the limits of a gauge or bar. An empty or inverted range becomes the default. */
+export function getScale({
+  min = DEFAULT_SCALE.min,
+  max = DEFAULT_SCALE.max,
+}: Partial<Scale>): Scale {
+  return min < max ? { min, max } : DEFAULT_SCALE;
+}
+
+/** Returns the position of `value` from 0 to 1. Halving keeps the widest ranges finite. */
+function getFraction(value: number, { min, max }: Scale): number {
+  return clamp((value / 2 - min / 2) / (max / 2 - min / 2), 0, 1);
+}
+
+/** Returns the filled part of the scale, which lies between zero and `value`. */
+export function getFillFractions(value: number, scale: Scale): [start: number, end: number] {
+  const zeroFraction = getFraction(0, scale);
+  const valueFraction = Number.isNaN(value) ? zeroFraction : getFraction(value, scale);
+  return [Math.min(zeroFraction, valueFraction), Math.max(zeroFraction, valueFraction)];
+}
+
+export function listThresholds({ lowAlarm, highAlarm }: Thresholds): number[] {
+  return [lowAlarm, highAlarm].filter((threshold) => threshold !== undefined);
+}
+
+/** Returns the positions of the thresholds that are on the scale. */
+export function getMarkFractions(thresholds: Thresholds, scale: Scale): number[] {
+  return listThresholds(thresholds)
+    .filter((threshold) => threshold >= scale.min && threshold <= scale.max)
+    .map((threshold) => getFraction(threshold, scale));
+}
+
+/** Returns a range with round limits that holds zero, `value` and the thresholds. */
+export function suggestScale(value: number, thresholds: Thresholds): Scale {
+  const extremes = [0, value, ...listThresholds(thresholds)]
+    .map((extreme) => extreme * SUGGESTED_MARGIN_RATIO)
+    .filter(Number.isFinite);
+  const [min, max] = scaleLinear()
+    .domain([Math.min(...extremes), Math.max(...extremes)])
+    .nice(SUGGESTED_TICK_COUNT)
+    .domain();
+  return getScale({ min, max });
+}
+
+/** Formats a limit of a scale in a few characters. */
+export function formatLimit(limit: number): string {
+  const text = String(Number(limit.toPrecision(4)));
+  return text.length <= MAX_LIMIT_LENGTH ? text : limit.toExponential(1).replace(/\.0|\+/g, '');
+}
+
+/** Returns the unit and scale that a server states. Many report an unset EURange as 0 to 0. */
+export function getVariableSettings(
+  details: Pick<VariableDetails, 'unit' | 'range'> | undefined,
+): Partial<Scale> & { unit?: string } {
+  const { unit, range } = details ?? {};
+  const hasRange = range && range.low < range.high && Number.isFinite(range.high - range.low);
+  return { ...(unit && { unit }), ...(hasRange && { min: range.low, max: range.high }) };
+}

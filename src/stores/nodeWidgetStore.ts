@@ -1,0 +1,59 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import type { DataValue } from '@/opcua/builtInTypes';
+
+import { type AlarmLogEntry, type LiveField, WAITING_FIELD } from './pubSubStore';
+
+/** The texts that a PackML badge or a Machinery card shows beside the state. */
+type MachineDetails = Partial<
+  Record<
+    | 'mode'
+    | 'model'
+    | 'manufacturer'
+    | 'serialNumber'
+    | 'yearOfConstruction'
+    | 'location'
+    | 'operatingTime',
+    string
+  >
+>;
+
+/** The live data of a widget. The `LiveField` of a Pub/Sub field is a complete reading. */
+export interface WidgetReading extends LiveField {
+  /** The name of an enumeration value or of a machine state. */
+  valueName?: string;
+  /** When `valueName` changed between two consecutive polls, in ms since the Unix epoch. */
+  nameChangeTimeMs?: number;
+  details?: MachineDetails;
+}
+
+export const MISSING_READING: WidgetReading = { ...WAITING_FIELD, isMissing: true };
+
+/** What one poll has read for one widget. */
+export interface NodeSample extends Pick<WidgetReading, 'valueName' | 'details'> {
+  dataValue: DataValue;
+}
+
+export interface NodeLogEntry extends Omit<AlarmLogEntry, 'sourceId' | 'fieldId' | 'fieldName'> {
+  widgetId: string;
+}
+
+export interface NodeWidgetState {
+  /** By widget id. */
+  readings: ReadonlyMap<string, WidgetReading>;
+  /** Recent values by widget id, oldest first. NaN marks a gap. */
+  trends: ReadonlyMap<string, readonly number[]>;
+  /** Newest first. */
+  alarmLog: readonly NodeLogEntry[];
+}
+
+/** The live data of the widgets of one open dashboard that are bound to server nodes. */
+export type NodeWidgetStore = StoreApi<NodeWidgetState>;
+
+export function createNodeWidgetStore(): NodeWidgetStore {
+  return createStore<NodeWidgetState>(() => ({
+    readings: new Map(),
+    trends: new Map(),
+    alarmLog: [],
+  }));
+}

@@ -1,7 +1,7 @@
 import type { Tone } from '@/components/ui/tone';
 import type { SourceStatus } from '@/stores/pubSubStore';
 
-interface StatusDescription {
+export interface StatusDescription {
   tone: Tone;
   label: string;
 }

@@ -41,3 +41,12 @@ export function createFieldFormSchema(
     .object({ name: nameInputSchema, lowAlarm: thresholdSchema, highAlarm: thresholdSchema })
     .superRefine(checkThresholdOrder);
 }
+
+/** Avoids `groupingSeparator`, so that a prefilled 1.125 is not refused as ambiguous. */
+export function formatOptionalDecimal(
+  value: number | undefined,
+  groupingSeparator: string,
+): string {
+  const text = value?.toString() ?? '';
+  return groupingSeparator === '.' ? text.replace('.', ',') : text;
+}

@@ -1,0 +1,1 @@
+export { SourceListScreen as default } from '@/components/sources/SourceListScreen';

@@ -1,8 +1,11 @@
+import { LineNodeIds } from './model/nodeIds';
 import type { PackMlStateName } from './model/packMlStates';
 import type { LineControls } from './simulatorTypes';
 
 const STEP_INTERVAL_MS = 3_000;
 const PRODUCTION_STEP_COUNT = 8;
+const RAMP_INTERVAL_MS = 500;
+const MAX_SPEED_STEP_RPM = 150;
 
 /** Each list leaves Execute and ends in the state that returns to it. */
 const INTERRUPTIONS: PackMlStateName[][] = [
@@ -36,6 +39,14 @@ const ENTRY_ACTIONS: Partial<Record<PackMlStateName, (line: LineControls) => voi
   Clearing: (line) => line.clearAlarm('guardDoorOpen'),
 };
 
+function rampActualSpeed(line: LineControls, isRunning: boolean): void {
+  const targetSpeed = isRunning ? Number(line.getValue(LineNodeIds.speedSetpoint)) : 0;
+  const actualSpeed = Number(line.getValue(LineNodeIds.actualSpeed));
+  const deviation = targetSpeed - actualSpeed;
+  const speedStep = Math.sign(deviation) * Math.min(Math.abs(deviation), MAX_SPEED_STEP_RPM);
+  line.setValue(LineNodeIds.actualSpeed, actualSpeed + speedStep);
+}
+
 /** Cycles through all PackML states in about three minutes, raising and clearing alarms. */
 export function runScenario(line: LineControls): void {
   line.raiseAlarm('capHopperLow');
@@ -48,4 +59,8 @@ export function runScenario(line: LineControls): void {
     line.setPackMlState(stateName);
     ENTRY_ACTIONS[stateName]?.(line);
   }, STEP_INTERVAL_MS);
+  setInterval(
+    () => rampActualSpeed(line, STATE_SEQUENCE[stepIndex] === 'Execute'),
+    RAMP_INTERVAL_MS,
+  );
 }

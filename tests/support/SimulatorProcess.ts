@@ -9,7 +9,8 @@ const ROOT_DIRECTORY = path.join(__dirname, '../..');
 export class SimulatorProcess {
   private readonly child = fork(path.join(ROOT_DIRECTORY, 'dev/simulator/childProcess.ts'), {
     cwd: ROOT_DIRECTORY,
-    execArgv: ['--require', 'tsx/cjs'],
+    // node-opcua loads first, because tsx would inspect each of its 1,500 modules.
+    execArgv: ['--require', 'node-opcua', '--require', 'tsx/cjs'],
     serialization: 'advanced',
     stdio: ['ignore', 'ignore', 'pipe', 'ipc'],
   });

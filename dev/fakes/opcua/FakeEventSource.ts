@@ -70,8 +70,8 @@ export class FakeEventSource {
   }
 
   clearAlarm(definition: AlarmDefinition): void {
-    const alarm = this.alarms.get(definition.conditionId);
-    if (alarm) this.updateAlarm(definition, { ...alarm.lastEvent.condition, active: false });
+    const condition = this.alarms.get(definition.conditionId)?.lastEvent.condition;
+    if (condition?.active) this.updateAlarm(definition, { ...condition, active: false });
   }
 
   /** Acknowledges or confirms (OPC 10000-9 §5.7.3, §5.7.4). */

@@ -46,6 +46,7 @@ export function addAlarms(line: LineAddressSpace): AlarmControls {
     const { conditionId, message, severity, hasConfirmedState } = LINE_ALARMS[alarmName];
     const alarm = line.getNode<UAAlarmConditionEx>(conditionId);
     const branch = alarm.currentBranch();
+    if (!isActive && !branch.getActiveState()) return;
     branch.setActiveState(isActive);
     if (isActive) {
       branch.setAckedState(false);

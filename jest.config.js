@@ -6,7 +6,7 @@ const TRANSFORMED_PACKAGES = [
   '@react-native',
   '@scure',
   '@shopify/flash-list',
-  'aedes',
+  'aedes/',
   'd3-',
   'expo',
   'internmap',

@@ -4,6 +4,7 @@ import { StatusBar } from 'expo-status-bar';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { ConnectionPrompts } from '@/components/connection/prompts/ConnectionPrompts';
 import { AppBanners } from '@/components/layout/AppBanners';
 import { AppLoader } from '@/components/layout/AppLoader';
 import { AppStack } from '@/components/layout/AppStack';
@@ -25,6 +26,7 @@ export default function RootLayout(): ReactElement {
               <Stack.Screen name="settings" options={{ animation: 'slide_from_bottom' }} />
             </AppStack>
           </View>
+          <ConnectionPrompts />
         </BottomSheetModalProvider>
       </ToastProvider>
     </AppLoader>

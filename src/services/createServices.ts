@@ -1,10 +1,16 @@
 import type { Platform } from '@/platform/Platform';
 
 import type { AppDependencies } from './AppDependencies';
+import {
+  type ConnectionServices,
+  createConnectionServices,
+} from './connection/createConnectionServices';
+import { PubSubReceiver } from './pubsub/PubSubReceiver';
 import { createRepositories, type Repositories } from './storage/createRepositories';
 
-export interface Services extends Repositories {
+export interface Services extends Repositories, ConnectionServices {
   platform: Platform;
+  pubSubReceiver: PubSubReceiver;
   /** Closes every connection and cancels every timer. */
   stop(): void;
 }
@@ -13,5 +19,16 @@ export interface Services extends Repositories {
 export async function createServices(dependencies: AppDependencies): Promise<Services> {
   const { platform } = dependencies;
   const repositories = await createRepositories(platform);
-  return { platform, ...repositories, stop: () => undefined };
+  const connectionServices = await createConnectionServices(dependencies, repositories);
+  const context = { platform, ...repositories, ...connectionServices };
+  const transport = dependencies.createPubSubTransport(platform);
+  const pubSubReceiver = new PubSubReceiver({ ...context, transport });
+
+  function stop(): void {
+    pubSubReceiver.stop();
+    context.connectionManager.stop();
+    context.networkMonitor.stop();
+  }
+
+  return { ...context, pubSubReceiver, stop };
 }

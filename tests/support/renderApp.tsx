@@ -1,5 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { renderRouter } from 'expo-router/testing-library';
+import { getMockContext, renderRouter } from 'expo-router/testing-library';
 
 import { AppProviders } from '@/components/layout/AppProviders';
 
@@ -7,6 +7,10 @@ import { createFakePlatform } from '../../dev/fakes/createFakePlatform';
 import { FakeOpcUaClient } from '../../dev/fakes/FakeOpcUaClient';
 import { FakeOpcUaServer } from '../../dev/fakes/FakeOpcUaServer';
 import { FakePubSubTransport } from '../../dev/fakes/FakePubSubTransport';
+
+// With a cold Jest cache, transforming the app takes longer than the timeout of one test.
+const loadRoute = getMockContext('./app');
+loadRoute.keys().forEach((routePath) => loadRoute(routePath));
 
 /** Advances the fake timers, and flushes the promises and renders that result. */
 export async function advanceTime(durationMs = 0) {

@@ -1,6 +1,6 @@
 import Constants from 'expo-constants';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { Image, View } from 'react-native';
 
 import { Screen, ScreenScrollView } from '@/components/layout/Screen';
 import { ScreenHeader } from '@/components/layout/ScreenHeader';
@@ -8,12 +8,20 @@ import { Card } from '@/components/ui/Card';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
 
+const ICON_SIZE = 72;
+
 export function AboutScreen(): ReactElement {
   return (
     <Screen>
       <ScreenHeader title="About" />
       <ScreenScrollView>
         <View className="items-center gap-1 py-4">
+          <Image
+            aria-hidden
+            source={require('../../../assets/icon.png')}
+            className="mb-2 rounded-2xl"
+            style={{ width: ICON_SIZE, height: ICON_SIZE }}
+          />
           <Text variant="title">PanelProbe</Text>
           <Text variant="secondary" color="foreground-muted">
             Version {Constants.expoConfig?.version}

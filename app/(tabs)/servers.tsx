@@ -1,0 +1,1 @@
+export { WorkspaceTreeScreen as default } from '@/components/tree/WorkspaceTreeScreen';

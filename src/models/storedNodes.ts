@@ -30,7 +30,8 @@ export function createNamespaceMap(
   return namespaceMap.set(0, 0);
 }
 
-function createStoredNode(address: NodeAddress, namespaceMap: NamespaceMap): StoredNode {
+/** `namespaceMap` maps the indexes of `address` to stored indexes. */
+export function createStoredNode(address: NodeAddress, namespaceMap: NamespaceMap): StoredNode {
   function getStoredIndex(sessionIndex: number): number {
     const storedIndex = namespaceMap.get(sessionIndex);
     if (storedIndex !== undefined) return storedIndex;

@@ -1,4 +1,5 @@
 import type { DataTypeInfo } from '@/opcua/dataTypes/dataTypeInfo';
+import type { Range } from '@/opcua/generated/types';
 
 /** The bits of AccessLevel and UserAccessLevel (OPC 10000-3 §8.57). */
 const AccessBit = { CurrentRead: 0x01, CurrentWrite: 0x02, HistoryRead: 0x04 } as const;
@@ -25,7 +26,7 @@ export interface VariableDetails extends VariableAttributes {
   /** The symbol of the EngineeringUnits property. */
   unit: string | null;
   /** The EURange property: the values expected in normal operation. */
-  range: { low: number; high: number } | null;
+  range: Range | null;
 }
 
 function hasAccess({ accessLevel, userAccessLevel }: VariableAttributes, bit: number): boolean {
@@ -55,4 +56,8 @@ export function formatAccessLevel(attributes: VariableAttributes): string {
 /** Returns the name of the DataType with one `[]` for each dimension. */
 export function formatDataType({ dataType, valueRank }: VariableAttributes): string {
   return dataType.name + '[]'.repeat(Math.min(Math.max(valueRank, 0), MAX_DISPLAYED_RANK));
+}
+
+export function formatRange({ low, high }: Range): string {
+  return `${low} to ${high}`;
 }

@@ -4,6 +4,7 @@ import { lightFormat } from 'date-fns/lightFormat';
 import {
   BuiltInType,
   type BuiltInTypeId,
+  type DataValue,
   type DiagnosticInfo,
   type ExtensionObject,
   type LocalizedText,
@@ -13,7 +14,7 @@ import {
 } from '@/opcua/builtInTypes';
 import type { EnumValue } from '@/opcua/dataTypes/dataTypeInfo';
 import { MIN_DATE_TIME_MS } from '@/opcua/encoding/dateTime';
-import { getStatusName } from '@/opcua/statusCodes';
+import { getStatusName, isBadStatus } from '@/opcua/statusCodes';
 
 import { formatFloat } from './formatFloat';
 
@@ -88,6 +89,16 @@ export function summarizeValue(
   }
   const head = value instanceof Uint8Array ? value.subarray(0, maxLength) : value;
   return truncateText(formatScalar(builtInType, head, enumValues), maxLength) || '""';
+}
+
+/** A value with a Bad status must be ignored, even if the server sends one (OPC 10000-4 §7.11.5). */
+export function summarizeDataValue(
+  dataValue: DataValue | null,
+  enumValues?: EnumValues,
+  maxLength?: number,
+): string {
+  if (dataValue === null || isBadStatus(dataValue.statusCode)) return NO_VALUE_TEXT;
+  return summarizeValue(dataValue, enumValues, maxLength);
 }
 
 function truncateText(text: string, maxLength: number): string {

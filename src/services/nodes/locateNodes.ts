@@ -7,6 +7,7 @@ import {
 } from '@/models/nodes/BrowsedNode';
 import type { LocalizedText, NodeId, QualifiedName } from '@/opcua/builtInTypes';
 import { NodeIds } from '@/opcua/generated/NodeIds';
+import { parseNodeIdText, resolveExpandedNodeId } from '@/opcua/nodeId';
 import type { OpcUaServices } from '@/opcua/OpcUaClient';
 
 import { findPathTargets } from './findPathTargets';
@@ -100,4 +101,11 @@ export async function locateNode(session: ServerSession, nodeId: NodeId): Promis
   const [node] = await locateNodes(session, [nodeId]);
   if (!node) throw new UserError('The server has no node with this NodeId.');
   return node;
+}
+
+/** Like `locateNode`, for a NodeId that the user typed. */
+export async function locateTypedNode(session: ServerSession, text: string): Promise<BrowsedNode> {
+  const nodeId = resolveExpandedNodeId(parseNodeIdText(text), session.info.namespaceUris);
+  if (nodeId === null) throw new UserError('The server has no namespace with this URI.');
+  return locateNode(session, nodeId);
 }

@@ -1,0 +1,64 @@
+import Pencil from 'lucide-react-native/icons/pencil';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { Icon } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
+import { ValueStatus } from '@/components/values/ValueStatus';
+import { hasWriteAccess } from '@/models/nodes/variableDetails';
+import type { Tag } from '@/models/records/monitoring';
+import type { TagReading } from '@/models/tags/tagReading';
+import { summarizeDataValue } from '@/models/values/formatValue';
+
+import { TagValueCell } from './TagValueCell';
+import { UNRESOLVED_TEXTS } from './unresolvedTexts';
+import { type TableSource, useTagReading } from './useTagReading';
+
+function TagStatus({ reading }: { reading: TagReading | undefined }): ReactElement {
+  if (reading?.dataValue) return <ValueStatus dataValue={reading.dataValue} />;
+  if (reading && reading.link.state !== 'resolved') {
+    return (
+      <Text variant="caption" color="danger">
+        {UNRESOLVED_TEXTS[reading.link.state].title} · tap to re-link
+      </Text>
+    );
+  }
+  return (
+    <Text variant="caption" color="foreground-muted">
+      Not read yet
+    </Text>
+  );
+}
+
+/** The only part of a row that subscribes to values, so that a poll does not re-render its gestures. */
+export function TagRowContent({ tag, source }: { tag: Tag; source: TableSource }): ReactElement {
+  const { reading, staleLabel } = useTagReading(source, tag.id);
+  const details = reading?.link.state === 'resolved' ? reading.link.details : null;
+  const dataValue = reading?.dataValue ?? null;
+  const isWritable = reading ? details !== null && hasWriteAccess(details) : tag.writable;
+  const captionParts = [dataValue && staleLabel, details ? details.unit : tag.unit];
+
+  return (
+    <>
+      <View className="flex-1 gap-0.5">
+        <View className="flex-row items-center gap-1.5">
+          <Text font="medium" numberOfLines={2} className="shrink">
+            {tag.label}
+          </Text>
+          {isWritable && (
+            <View role="img" aria-label="Writable">
+              <Icon icon={Pencil} color="primary" size={13} />
+            </View>
+          )}
+        </View>
+        <TagStatus reading={reading} />
+      </View>
+      <TagValueCell
+        text={summarizeDataValue(dataValue, details?.dataType.enumValues)}
+        caption={captionParts.filter(Boolean).join(' · ')}
+        trend={reading?.trend ?? []}
+        isLive={staleLabel === null}
+      />
+    </>
+  );
+}

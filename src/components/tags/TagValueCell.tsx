@@ -1,0 +1,62 @@
+import type { ReactElement } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+
+import { Sparkline } from '@/components/ui/Sparkline';
+import { Text } from '@/components/ui/Text';
+import { NO_VALUE_TEXT } from '@/models/values/formatValue';
+
+const MAX_LARGE_TEXT_LENGTH = 10;
+/** With a longer value or a narrower window, the trend moves below the value. */
+const MAX_INLINE_TREND_TEXT_LENGTH = 7;
+const MIN_INLINE_TREND_WINDOW_WIDTH = 360;
+const TREND_WIDTH_RATIO = 0.14;
+
+interface TagValueCellProps {
+  text: string;
+  /** The unit, and the reason when the value is not live. */
+  caption: string;
+  trend: readonly number[];
+  isLive: boolean;
+}
+
+/** The trailing part of a tag row. Long text gets a smaller font, so that no digit is cut off. */
+export function TagValueCell({ text, caption, trend, isLive }: TagValueCellProps): ReactElement {
+  const { width } = useWindowDimensions();
+  const isTrendInline =
+    text.length <= MAX_INLINE_TREND_TEXT_LENGTH && width >= MIN_INLINE_TREND_WINDOW_WIDTH;
+  const sparkline = trend.length > 1 && (
+    <Sparkline
+      values={trend}
+      width={Math.round(width * TREND_WIDTH_RATIO)}
+      height={isTrendInline ? 24 : 14}
+      color={isLive ? 'chart-series' : 'stale'}
+    />
+  );
+  return (
+    <>
+      {isTrendInline && sparkline}
+      <View className="max-w-[60%] min-w-16 items-end">
+        <Text
+          variant="value"
+          color={isLive && text !== NO_VALUE_TEXT ? 'foreground' : 'stale'}
+          numberOfLines={2}
+          className={
+            text.length > MAX_LARGE_TEXT_LENGTH
+              ? 'max-w-full text-right text-[14px] leading-[20px]'
+              : 'max-w-full text-right'
+          }
+        >
+          {text}
+        </Text>
+        <View className="max-w-full flex-row items-center gap-2">
+          {!isTrendInline && sparkline}
+          {caption !== '' && (
+            <Text variant="caption" color="foreground-muted" numberOfLines={1} className="shrink">
+              {caption}
+            </Text>
+          )}
+        </View>
+      </View>
+    </>
+  );
+}

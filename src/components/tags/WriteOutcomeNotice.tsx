@@ -1,0 +1,58 @@
+import { type ReactElement, useState } from 'react';
+
+import { Button } from '@/components/ui/Button';
+import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
+import { Notice } from '@/components/ui/Notice';
+import { describeWriteOutcome } from '@/models/tags/describeWriteOutcome';
+import { formatWriteValue } from '@/models/tags/writeInput';
+import type { WriteOutcome, WriteRequest } from '@/models/tags/writeOutcome';
+
+interface WriteOutcomeNoticeProps {
+  request: WriteRequest;
+  outcome: WriteOutcome;
+  onRewriteArray(): void;
+  /** Enables the confirm button again. It sends nothing. */
+  onReset(): void;
+}
+
+export function WriteOutcomeNotice({
+  request,
+  outcome,
+  onRewriteArray,
+  onReset,
+}: WriteOutcomeNoticeProps): ReactElement {
+  const [isConfirmingRewrite, setIsConfirmingRewrite] = useState(false);
+  const isRepeatable = ['refused', 'unknown', 'notSent'].includes(outcome.kind);
+  return (
+    <Notice {...describeWriteOutcome(request, outcome)}>
+      {isRepeatable && (
+        <Button
+          label="Start a new write"
+          variant="outline"
+          size="small"
+          className="bg-card"
+          onPress={onReset}
+        />
+      )}
+      {outcome.kind === 'elementRefused' && (
+        <Button
+          label="Rewrite the whole array…"
+          variant="outline"
+          size="small"
+          className="bg-card"
+          onPress={() => setIsConfirmingRewrite(true)}
+        />
+      )}
+      {isConfirmingRewrite && (
+        <ConfirmSheet
+          title="Rewrite the whole array?"
+          message={`The app will read the array, set element ${request.elementIndex} to ${formatWriteValue(request.link, request.value)} and write every element back. This overwrites any change that the PLC or another client makes to the other elements in between.`}
+          confirmLabel="Rewrite array"
+          isDestructive
+          onConfirm={onRewriteArray}
+          onClose={() => setIsConfirmingRewrite(false)}
+        />
+      )}
+    </Notice>
+  );
+}

@@ -1,0 +1,24 @@
+import type { ReactElement } from 'react';
+
+import { Text } from '@/components/ui/Text';
+import { formatSourceTime } from '@/models/values/formatSourceTime';
+import type { DataValue } from '@/opcua/builtInTypes';
+import { getStatusName } from '@/opcua/statusCodes';
+
+import { getStatusColor } from './getStatusColor';
+
+/** The status name and source timestamp of a value, such as `Good · 09:41:07.250`. */
+export function ValueStatus({ dataValue }: { dataValue: DataValue }): ReactElement {
+  const { statusCode, sourceTimestampMs } = dataValue;
+  return (
+    <Text variant="caption" color="foreground-muted" numberOfLines={2}>
+      <Text variant="caption" color={getStatusColor(statusCode)}>
+        {getStatusName(statusCode)}
+      </Text>
+      {' · '}
+      <Text variant="caption" font="mono" color="foreground-muted">
+        {formatSourceTime(sourceTimestampMs)}
+      </Text>
+    </Text>
+  );
+}

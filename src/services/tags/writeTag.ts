@@ -1,0 +1,103 @@
+import { UserError } from '@/lib/UserError';
+import { describeRequestError } from '@/models/describeRequestError';
+import type { WriteOutcome, WriteRequest } from '@/models/tags/writeOutcome';
+import type { StatusCode, Variant } from '@/opcua/builtInTypes';
+import { NotConnectedError, ServiceError } from '@/opcua/errors';
+import { StatusCodes } from '@/opcua/generated/StatusCodes';
+import type { WriteItem } from '@/opcua/serviceTypes';
+import { getStatusName, isBadStatus, isGoodStatus } from '@/opcua/statusCodes';
+import { readValue } from '@/services/nodes/readAttributes';
+import { resolveStoredNodes } from '@/services/nodes/resolveStoredNodes';
+
+/** A write that would leave later than this after its confirmation is dropped, not delayed. */
+export const MAX_PREPARATION_MS = 5_000;
+
+/** A gateway reports these after it has passed the write on to a device that did not answer. */
+const UNKNOWN_OUTCOME_STATUS_CODES: readonly StatusCode[] = [
+  StatusCodes.BadTimeout,
+  StatusCodes.BadRequestTimeout,
+  StatusCodes.BadCommunicationError,
+];
+
+const INDEX_RANGE_REFUSAL_CODES: readonly StatusCode[] = [
+  StatusCodes.BadWriteNotSupported,
+  StatusCodes.BadIndexRangeInvalid,
+  StatusCodes.BadNotSupported,
+  StatusCodes.BadNotImplemented,
+  StatusCodes.BadTypeMismatch,
+];
+
+/** A download to the PLC can reassign NodeIds without ending the session. */
+async function isLinkCurrent({ link, namespaceUris, storedNode }: WriteRequest): Promise<boolean> {
+  const [resolution] = await resolveStoredNodes(link.session, namespaceUris, [storedNode]);
+  return resolution?.state === 'resolved' && resolution.nodeId === link.nodeId;
+}
+
+async function createWriteItem(request: WriteRequest): Promise<WriteItem> {
+  const { link, value, elementIndex } = request;
+  const { nodeId } = link;
+  if (elementIndex === undefined) return { nodeId, value };
+  const newElements = [value.value].flat();
+  if (!request.rewritesArray) {
+    return { nodeId, value: { ...value, value: newElements }, indexRange: String(elementIndex) };
+  }
+
+  const current = await readValue(link.session.client, nodeId);
+  const isUsable = isGoodStatus(current.statusCode) && current.builtInType === value.builtInType;
+  if (!isUsable || !Array.isArray(current.value) || elementIndex >= current.value.length) {
+    throw new UserError('The other elements of the array could not be read reliably.');
+  }
+  const elements = [...current.value];
+  elements.splice(elementIndex, 1, ...newElements);
+  return { nodeId, value: { ...value, value: elements } };
+}
+
+async function readWrittenValue({ link, elementIndex }: WriteRequest): Promise<Variant | null> {
+  const dataValue = await readValue(link.session.client, link.nodeId).catch(() => null);
+  if (dataValue === null || isBadStatus(dataValue.statusCode)) return null;
+  if (elementIndex === undefined) return dataValue;
+  const element = Array.isArray(dataValue.value) ? dataValue.value[elementIndex] : undefined;
+  return element === undefined ? null : { builtInType: dataValue.builtInType, value: element };
+}
+
+async function interpretStatus(
+  request: WriteRequest,
+  item: WriteItem,
+  statusCode: StatusCode,
+): Promise<WriteOutcome> {
+  if (isGoodStatus(statusCode)) {
+    return { kind: 'written', statusCode, readBack: await readWrittenValue(request) };
+  }
+  if (!isBadStatus(statusCode) || UNKNOWN_OUTCOME_STATUS_CODES.includes(statusCode)) {
+    return { kind: 'unknown', cause: `The server answered ${getStatusName(statusCode)}.` };
+  }
+  const isIndexRangeRefused =
+    item.indexRange !== undefined && INDEX_RANGE_REFUSAL_CODES.includes(statusCode);
+  return { kind: isIndexRangeRefused ? 'elementRefused' : 'refused', statusCode };
+}
+
+async function sendWrite(request: WriteRequest, item: WriteItem): Promise<WriteOutcome> {
+  try {
+    return interpretStatus(request, item, await request.link.session.client.write(item));
+  } catch (error) {
+    if (error instanceof ServiceError) return interpretStatus(request, item, error.statusCode);
+    const kind = error instanceof NotConnectedError ? 'notSent' : 'unknown';
+    return { kind, cause: describeRequestError(error) };
+  }
+}
+
+/** Verifies the node, sends at most one Write, and reads the value back. Never rejects. */
+export async function writeTag(request: WriteRequest): Promise<WriteOutcome> {
+  const deadlineMs = performance.now() + MAX_PREPARATION_MS;
+  let item: WriteItem;
+  try {
+    if (!(await isLinkCurrent(request))) return { kind: 'nodeChanged' };
+    item = await createWriteItem(request);
+  } catch (error) {
+    return { kind: 'notSent', cause: describeRequestError(error) };
+  }
+  if (performance.now() > deadlineMs) {
+    return { kind: 'notSent', cause: 'The server took too long to confirm the tag’s address.' };
+  }
+  return sendWrite(request, item);
+}

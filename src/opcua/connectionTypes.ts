@@ -58,10 +58,21 @@ export type UserIdentity =
   | { authType: 'username'; username: string; password: string }
   | ({ authType: 'certificate' } & CertificateCredentials);
 
+/**
+ * A login needs the application's certificate even with policy None: open62541 1.5 confirms its own
+ * certificate in CreateSession only to a client that sends one.
+ */
+export function needsApplicationCredentials(
+  securityPolicy: SecurityPolicy,
+  authType: AuthType,
+): boolean {
+  return securityPolicy !== 'None' || authType !== 'anonymous';
+}
+
 export interface ConnectOptions extends ServerAddress {
   securityPolicy: SecurityPolicy;
   messageMode: MessageMode;
-  /** Required unless `securityPolicy` is `None`. */
+  /** `null` only when `needsApplicationCredentials` is false. */
   applicationCredentials: ApplicationCredentials | null;
   userIdentity: UserIdentity;
   /** Whether the user agreed to send the password although nothing encrypts it. */

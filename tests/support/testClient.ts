@@ -1,6 +1,7 @@
 import {
   type ConnectOptions,
   type MessageMode,
+  needsApplicationCredentials,
   SECURITY_POLICIES,
   type SecurityPolicy,
 } from '@/opcua/connectionTypes';
@@ -37,15 +38,16 @@ export function createConnectOptions(
   endpointUrl: string,
   overrides: Partial<ConnectOptions> = {},
 ): ConnectOptions {
-  const { securityPolicy = 'None' } = overrides;
+  const { securityPolicy = 'None', userIdentity = { authType: 'anonymous' } } = overrides;
   return {
     endpointUrl,
     networkInterface: null,
     securityPolicy,
     messageMode: 'None',
-    applicationCredentials:
-      securityPolicy === 'None' ? null : createTestCredentials({ commonName: 'Test client' }),
-    userIdentity: { authType: 'anonymous' },
+    applicationCredentials: needsApplicationCredentials(securityPolicy, userIdentity.authType)
+      ? createTestCredentials({ commonName: 'Test client' })
+      : null,
+    userIdentity,
     allowUnencryptedPassword: false,
     isServerTrusted: () => true,
     onConnectionLost: () => {},

@@ -31,6 +31,7 @@ export interface SelectedEndpoint {
   serverCertificate: ServerCertificate | null;
   /** `null` for policy None. */
   security: EndpointSecurity | null;
+  applicationCredentials: ApplicationCredentials | null;
   userIdentity: UserIdentity;
   tokenPolicy: SelectedTokenPolicy;
 }
@@ -110,6 +111,7 @@ export function selectEndpoint(
     discoveredDescriptions: endpoints.map(({ description }) => description),
     serverCertificate,
     security: getEndpointSecurity(options, serverCertificate),
+    applicationCredentials: options.applicationCredentials,
     userIdentity,
     tokenPolicy,
   };

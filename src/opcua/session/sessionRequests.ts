@@ -17,13 +17,13 @@ export const REQUESTED_SESSION_TIMEOUT_MS = 30_000;
 
 /** OPC 10000-4 §5.7.2.2. */
 export function buildCreateSessionRequest(
-  { url, security }: SelectedEndpoint,
+  { url, applicationCredentials }: SelectedEndpoint,
   clientNonce: Uint8Array,
   sessionUuid: string,
 ): CreateSessionRequest {
   return {
     clientDescription: {
-      applicationUri: security?.localCredentials.applicationUri ?? PRODUCT_URI,
+      applicationUri: applicationCredentials?.applicationUri ?? PRODUCT_URI,
       productUri: PRODUCT_URI,
       applicationName: { locale: null, text: APPLICATION_NAME },
       applicationType: ApplicationType.Client,
@@ -35,7 +35,7 @@ export function buildCreateSessionRequest(
     endpointUrl: formatNetworkUrl(url),
     sessionName: `${APPLICATION_NAME} ${sessionUuid}`,
     clientNonce,
-    clientCertificate: security?.localCredentials.certificateDer ?? null,
+    clientCertificate: applicationCredentials?.certificateDer ?? null,
     requestedSessionTimeout: REQUESTED_SESSION_TIMEOUT_MS,
     maxResponseMessageSize: MAX_MESSAGE_SIZE,
   };

@@ -151,6 +151,35 @@ it('sends no password when its encryption needs a certificate that is missing', 
   expect(server.getExchanges('ActivateSession')).toEqual([]);
 });
 
+describe('a server that returns its certificate only to a client that sends one', () => {
+  function startServer() {
+    return startScriptedServer({
+      ...offerPasswordPolicies('Basic256Sha256'),
+      handlers: {
+        CreateSession: ({ request, sendResponse }) =>
+          sendResponse(request.clientCertificate ? {} : { serverCertificate: null }),
+      },
+    });
+  }
+
+  it('receives an encrypted password on a None channel', async () => {
+    const server = await startServer();
+
+    await connectClient(server, { userIdentity });
+
+    expect(decryptLastSecret(server, 'RSA-OAEP').password).toBe(PASSWORD);
+  });
+
+  it('receives no password while it omits its certificate', async () => {
+    const server = await startServer();
+
+    const failure = await getConnectFailure(server, { userIdentity, applicationCredentials: null });
+
+    expect(failure).toMatchObject({ reason: 'serverIdentityMismatch' });
+    expect(server.getExchanges('ActivateSession')).toEqual([]);
+  });
+});
+
 describe('with token policy None', () => {
   it.each([{ messageMode: 'None' } as const, SIGNED])(
     'keeps the password off the wire in mode $messageMode without consent',

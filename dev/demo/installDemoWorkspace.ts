@@ -2,13 +2,31 @@ import { createWorkspaceDocument } from '@/models/workspaces/createWorkspaceDocu
 import type { Platform } from '@/platform/Platform';
 import { createRepositories } from '@/services/storage/createRepositories';
 
+import { addDemoServer } from './addDemoServer';
+import { addDemoSources } from './addDemoSources';
+
 const DEMO_WORKSPACE_ID = 'demo';
 
 /** Stores the demo workspace unless it already exists, so that edits to it survive a reload. */
-export async function installDemoWorkspace(platform: Platform): Promise<void> {
-  const { workspaceRepository } = await createRepositories(platform);
+export async function installDemoWorkspace(
+  platform: Platform,
+  endpointUrl = 'opc.tcp://127.0.0.1:4840',
+): Promise<void> {
+  const repositories = await createRepositories(platform);
+  const { recordStorage, settingsRepository, workspaceRepository } = repositories;
   const { documents } = workspaceRepository.store.getState();
-  if (!documents.some(({ workspace }) => workspace.id === DEMO_WORKSPACE_ID)) {
-    workspaceRepository.addWorkspace(createWorkspaceDocument(DEMO_WORKSPACE_ID, 'Bottling line'));
+  if (documents.some(({ workspace }) => workspace.id === DEMO_WORKSPACE_ID)) {
+    return;
+  }
+  const document = createWorkspaceDocument(DEMO_WORKSPACE_ID, 'Bottling line');
+  workspaceRepository.addWorkspace(addDemoSources(document, () => platform.crypto.createUuid()));
+  settingsRepository.updateSettings({ activeWorkspaceId: DEMO_WORKSPACE_ID });
+  try {
+    await addDemoServer({ platform, ...repositories }, DEMO_WORKSPACE_ID, endpointUrl);
+  } catch (error) {
+    workspaceRepository.deleteWorkspace(DEMO_WORKSPACE_ID);
+    throw error;
+  } finally {
+    await recordStorage.flushWrites();
   }
 }

@@ -6,9 +6,9 @@ const MINUTE_MS = 60 * SECOND_MS;
 const HOUR_MS = 60 * MINUTE_MS;
 const RETENTION_MS = 7 * 24 * HOUR_MS;
 
-export const HISTORY_INTERVAL_MS = 10 * SECOND_MS;
+const HISTORY_INTERVAL_MS = 10 * SECOND_MS;
 
-export interface HistorySample {
+interface HistorySample {
   timeMs: number;
   value: number | boolean | null;
   statusCode: StatusCode;

@@ -113,7 +113,7 @@ export function ClientCertificateScreen(): ReactElement {
         <EmptyState
           icon={FileKey}
           title="No client certificate yet"
-          message="The app creates one for its first signed connection. Generate it now to add it to a PLC beforehand, or import your own."
+          message="The app creates one when a server first needs it. Generate it now to add it to a PLC beforehand, or import your own."
         >
           <Button
             label="Generate certificate"

@@ -15,6 +15,7 @@ import { formatClockOffset, isClockOffsetLarge } from '@/models/connection/forma
 import { getDisplayAddress, INTERFACE_LABELS } from '@/models/connection/interfaceLabels';
 import { AUTH_TYPE_LABELS, formatSecurity } from '@/models/connection/securityLabels';
 import type { Server } from '@/models/records/server';
+import { needsApplicationCredentials } from '@/opcua/connectionTypes';
 import type { ConnectionState } from '@/stores/connectionStore';
 
 import { CONNECTION_STATUSES } from './useConnectionStatus';
@@ -95,7 +96,9 @@ function ThumbprintSection({
   connection: { session, lastError },
 }: DetailsProps): ReactElement | null {
   const clientThumbprint = useSettings(({ clientCertificate }) =>
-    server.securityPolicy === 'None' ? undefined : clientCertificate?.thumbprint,
+    needsApplicationCredentials(server.securityPolicy, server.authType)
+      ? clientCertificate?.thumbprint
+      : undefined,
   );
   const rows = Object.entries({
     'Server certificate': (session?.info ?? lastError)?.serverCertificate?.thumbprintSha1,

@@ -34,7 +34,5 @@ export function RemedyButton({ serverId, action }: RemedyButtonProps): ReactElem
       onPress: () => clientCertificate && shareCertificate(clientCertificate),
     },
   };
-  // A server can demand a certificate on policy None, for which the app has not generated one.
-  const isUnavailable = action === 'shareClientCertificate' && !clientCertificate;
-  return <Button {...buttons[isUnavailable ? 'editServer' : action]} />;
+  return <Button {...buttons[action]} />;
 }

@@ -25,6 +25,32 @@ function describeRejectedUser({ server }: FailureContext): FailureDescription {
   return { ...descriptions[server.authType], action: 'editServer' };
 }
 
+function describeRejectedClientCertificate({ failure }: FailureContext): FailureDescription {
+  const statusName = failure.statusCode === undefined ? '' : getStatusName(failure.statusCode);
+  if (/ChainIncomplete|RevocationUnknown/.test(statusName)) {
+    return {
+      title: "The server does not know the certificate's issuer",
+      remedy: "Add the certificate authority's certificate and its revocation list to the server.",
+    };
+  }
+  if (/Invalid|NotAllowed|PolicyCheckFailed|Revoked/.test(statusName)) {
+    return {
+      title: 'The server cannot accept this client certificate',
+      remedy:
+        'It is revoked or was not made for an OPC UA application. Regenerate it or import another, then trust it on the server.',
+      action: 'openClientCertificate',
+    };
+  }
+  const cause = statusName
+    ? ''
+    : 'It closed the connection when the app presented its certificate. ';
+  return {
+    title: 'The server does not trust this app yet',
+    remedy: `${cause}Add the client certificate to the PLC's trusted clients, or accept it in the server's list of rejected certificates.`,
+    action: 'shareClientCertificate',
+  };
+}
+
 function describeInvalidTime({ failure }: FailureContext): FailureDescription {
   const { clockOffsetMs = 0 } = failure;
   return isClockOffsetLarge(clockOffsetMs)
@@ -72,11 +98,7 @@ const SERVER_FAILURES = {
     remedy:
       'Its replies do not match the certificate that it presented, so no credentials were sent. Another device may be posing as the PLC.',
   }),
-  clientCertificateRejected: ({ failure }) => ({
-    title: 'The server does not trust this app yet',
-    remedy: `${failure.statusCode === undefined ? 'It closed the connection when the app presented its certificate. ' : ''}Add the client certificate to the PLC's trusted clients, or accept it in the server's list of rejected certificates.`,
-    action: 'shareClientCertificate',
-  }),
+  clientCertificateRejected: describeRejectedClientCertificate,
   certificateTimeInvalid: describeInvalidTime,
   passwordUnencrypted: () => ({
     title: 'The password would not be encrypted',

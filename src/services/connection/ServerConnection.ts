@@ -4,6 +4,7 @@ import { selectInterface } from '@/models/connection/interfaceChoice';
 import { isRetryableFailure } from '@/models/connection/isRetryableFailure';
 import type { TrustDecision } from '@/models/connection/trust';
 import type { Server } from '@/models/records/server';
+import { needsApplicationCredentials } from '@/opcua/connectionTypes';
 import { parseEndpointUrl } from '@/opcua/endpointUrl';
 import type { OpcUaClient } from '@/opcua/OpcUaClient';
 import type { NetworkInterface } from '@/platform/network';
@@ -86,8 +87,7 @@ export class ServerConnection {
 
   handleClientCertificateChange(): void {
     const { securityPolicy, authType } = this.server;
-    const mayUseCertificate = securityPolicy !== 'None' || authType === 'certificate';
-    if (mayUseCertificate && this.isActive()) this.restart();
+    if (needsApplicationCredentials(securityPolicy, authType) && this.isActive()) this.restart();
   }
 
   handleTrustChange(hasModeChanged: boolean): void {

@@ -1,5 +1,10 @@
 import type { Server } from '@/models/records/server';
-import type { ApplicationCredentials, ConnectOptions, UserIdentity } from '@/opcua/connectionTypes';
+import {
+  type ApplicationCredentials,
+  type ConnectOptions,
+  needsApplicationCredentials,
+  type UserIdentity,
+} from '@/opcua/connectionTypes';
 import { loadCertificateCredentials } from '@/services/certificates/storedCertificates';
 
 import type { ConnectionContext } from './ConnectionContext';
@@ -46,7 +51,8 @@ export async function loadCredentials(
   server: Server,
 ): Promise<Pick<ConnectOptions, 'applicationCredentials' | 'userIdentity'>> {
   const userIdentity = await loadUserIdentity(context, server);
-  const applicationCredentials =
-    server.securityPolicy === 'None' ? null : await loadApplicationCredentials(context);
+  const applicationCredentials = needsApplicationCredentials(server.securityPolicy, server.authType)
+    ? await loadApplicationCredentials(context)
+    : null;
   return { userIdentity, applicationCredentials };
 }

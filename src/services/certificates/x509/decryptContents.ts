@@ -8,7 +8,7 @@ import { type Asn1, createSequence, getFields, getSignedFields } from './derStru
 const { pem, pkcs12, pki, util } = forge;
 
 /** Key derivation runs on the JavaScript thread. OpenSSL uses 2,048 iterations and Java 10,000. */
-const MAX_ITERATION_COUNT = 20_000;
+const MAX_ITERATION_COUNT = 10_000;
 // node-forge documents this setting, but its type declarations lack it.
 (forge as unknown as { pbe: { maxIterations: number } }).pbe.maxIterations = MAX_ITERATION_COUNT;
 

@@ -22,17 +22,18 @@ export const SERVICE_NAMES = [
   'DeleteSubscriptions',
 ];
 
-/** Structures that are sent outside the fields of a request. */
+/** Structures that are also encoded on their own. */
 export const ENCODED_STRUCTURE_NAMES = [
   'RequestHeader',
   'AnonymousIdentityToken',
   'UserNameIdentityToken',
   'X509IdentityToken',
+  'ReadValueId',
   'ReadRawModifiedDetails',
   'EventFilter',
 ];
 
-/** Structures that are received outside the fields of a response. */
+/** Structures that are also decoded on their own. */
 export const DECODED_STRUCTURE_NAMES = [
   'ResponseHeader',
   'Argument',

@@ -58,6 +58,7 @@ export interface Reference {
 }
 
 export interface BrowseOutcome {
+  /** A Bad code may accompany the references of earlier pages. */
   statusCode: StatusCode;
   references: Reference[];
 }

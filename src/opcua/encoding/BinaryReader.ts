@@ -50,15 +50,19 @@ export class BinaryReader {
   }
 
   readBoolean(): boolean {
-    return this.view.getUint8(this.skipBytes(1)) !== 0;
+    return this.readByte() !== 0;
   }
 
   readSByte(): number {
     return this.view.getInt8(this.skipBytes(1));
   }
 
+  /** The most frequent read. In an interpreter, an index takes half the time of a DataView call. */
   readByte(): number {
-    return this.view.getUint8(this.skipBytes(1));
+    const value = this.bytes[this.offset];
+    if (value === undefined) throw this.createLengthError('byteCount', 1);
+    this.offset++;
+    return value;
   }
 
   readInt16(): number {
@@ -96,7 +100,8 @@ export class BinaryReader {
   /** Replaces invalid UTF-8 with U+FFFD, because PLC strings often hold Latin-1 bytes. */
   readString(): string | null {
     const byteCount = this.readInt32();
-    return byteCount < 0 ? null : utf8Decoder.decode(this.readBytes(byteCount));
+    if (byteCount < 0) return null;
+    return utf8Decoder.decode(this.bytes.subarray(this.skipBytes(byteCount), this.offset));
   }
 
   readByteString(): Uint8Array | null {
@@ -104,14 +109,19 @@ export class BinaryReader {
     return byteCount < 0 ? null : this.readBytes(byteCount);
   }
 
-  /** Returns whole milliseconds since the Unix epoch. Every intermediate value is below 2^53. */
+  /** Returns whole milliseconds since the Unix epoch. */
   readDateTime(): number {
+    return this.readOptionalDateTime() ?? MIN_DATE_TIME_MS;
+  }
+
+  /** Returns `null` for "no time". Exact without BigInt: every intermediate is below 2^53. */
+  readOptionalDateTime(): number | null {
     const offset = this.skipBytes(8);
     const lowWord = this.view.getUint32(offset, true);
     const highWord = this.view.getInt32(offset + 4, true);
-    if (highWord < 0) return MIN_DATE_TIME_MS;
+    if (highWord < 0 || (highWord === 0 && lowWord === 0)) return null;
     const ticks = highWord * HIGH_WORD_REMAINDER_TICKS + lowWord;
-    const timeMs = MIN_DATE_TIME_MS + highWord * HIGH_WORD_MS + Math.floor(ticks / TICKS_PER_MS);
+    const timeMs = MIN_DATE_TIME_MS + highWord * HIGH_WORD_MS + ((ticks / TICKS_PER_MS) | 0);
     return timeMs > MAX_DATE_TIME_MS ? MAX_DATE_TIME_MS : timeMs;
   }
 

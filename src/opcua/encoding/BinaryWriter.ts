@@ -21,10 +21,10 @@ function createValueError(value: unknown, typeName: string): RangeError {
  * cannot hold throws a `RangeError`, where `DataView` would wrap or coerce it to another value.
  */
 export class BinaryWriter {
+  byteLength = 0;
   private bytes = new Uint8Array(INITIAL_CAPACITY);
   private view = new DataView(this.bytes.buffer);
   private capacity = INITIAL_CAPACITY;
-  private byteLength = 0;
 
   /** Returns a view of the bytes written so far. */
   toBytes(): Uint8Array {

@@ -6,6 +6,7 @@ import {
   formatNodeId,
   getIdentifier,
   getNamespaceIndex,
+  resolveExpandedNodeId,
   splitExpandedNodeId,
 } from '../nodeId';
 import type { BinaryReader } from './BinaryReader';
@@ -25,23 +26,35 @@ const FORMAT_MASK = 0x3f;
 const HAS_SERVER_INDEX = 0x40;
 const HAS_NAMESPACE_URI = 0x80;
 
+/** Most reference types and type definitions, which a Browse result repeats for every node. */
+const TWO_BYTE_NODE_IDS = Array.from({ length: 256 }, (_, identifier) => `i=${identifier}`);
+
 export function decodeNodeId(reader: BinaryReader): NodeId {
   return decodeNodeIdFields(reader, reader.readByte());
 }
 
-export function decodeExpandedNodeId(reader: BinaryReader): ExpandedNodeId {
+/** The namespace URI of a local node is replaced by its index in `namespaceUris`, if it has one. */
+export function decodeExpandedNodeId(
+  reader: BinaryReader,
+  namespaceUris: readonly string[] = [],
+): ExpandedNodeId {
   const encodingByte = reader.readByte();
   const nodeId = decodeNodeIdFields(reader, encodingByte & FORMAT_MASK);
   if (encodingByte <= FORMAT_MASK) return nodeId;
   const namespaceUri = encodingByte & HAS_NAMESPACE_URI ? reader.readString() : null;
   const serverIndex = encodingByte & HAS_SERVER_INDEX ? reader.readUInt32() : 0;
-  return formatExpandedNodeId({ serverIndex, namespaceUri: namespaceUri || null, nodeId });
+  const expandedNodeId = formatExpandedNodeId({
+    serverIndex,
+    namespaceUri: namespaceUri || null,
+    nodeId,
+  });
+  return resolveExpandedNodeId(expandedNodeId, namespaceUris) ?? expandedNodeId;
 }
 
 function decodeNodeIdFields(reader: BinaryReader, format: number): NodeId {
   switch (format) {
     case TWO_BYTE_FORMAT:
-      return `i=${reader.readByte()}`;
+      return TWO_BYTE_NODE_IDS[reader.readByte()] as NodeId;
     case FOUR_BYTE_FORMAT:
       return formatNodeId(reader.readByte(), `i=${reader.readUInt16()}`);
     case NUMERIC_FORMAT:

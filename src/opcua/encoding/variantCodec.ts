@@ -7,7 +7,6 @@ import {
 } from '../builtInTypes';
 import type { BinaryReader, Decoder } from './BinaryReader';
 import type { BinaryWriter, Encoder } from './BinaryWriter';
-import { MIN_DATE_TIME_MS } from './dateTime';
 import { DecodingError } from './DecodingError';
 import { decodeDiagnosticInfo, encodeDiagnosticInfo } from './diagnosticInfoCodec';
 import { decodeExtensionObject, encodeExtensionObject } from './extensionObject';
@@ -132,16 +131,11 @@ export function decodeDataValue(reader: BinaryReader): DataValue {
   };
   if (mask & HAS_VALUE) decodeVariantInto(reader, dataValue);
   if (mask & HAS_STATUS_CODE) dataValue.statusCode = reader.readUInt32();
-  if (mask & HAS_SOURCE_TIMESTAMP) dataValue.sourceTimestampMs = decodeTimestamp(reader);
+  if (mask & HAS_SOURCE_TIMESTAMP) dataValue.sourceTimestampMs = reader.readOptionalDateTime();
   if (mask & HAS_SOURCE_PICOSECONDS) reader.skipBytes(2);
-  if (mask & HAS_SERVER_TIMESTAMP) dataValue.serverTimestampMs = decodeTimestamp(reader);
+  if (mask & HAS_SERVER_TIMESTAMP) dataValue.serverTimestampMs = reader.readOptionalDateTime();
   if (mask & HAS_SERVER_PICOSECONDS) reader.skipBytes(2);
   return dataValue;
-}
-
-function decodeTimestamp(reader: BinaryReader): number | null {
-  const timeMs = reader.readDateTime();
-  return timeMs === MIN_DATE_TIME_MS ? null : timeMs;
 }
 
 function decodeVariantInto(reader: BinaryReader, variant: Variant): void {

@@ -1,25 +1,25 @@
-import type { ExpandedNodeId } from '../builtInTypes';
 import { MIN_DATE_TIME_MS } from '../encoding/dateTime';
 import { BrowseDirection, BrowseResultMask } from '../generated/enumerations';
 import { NodeIds } from '../generated/NodeIds';
 import { BrowseNextService, BrowseService } from '../generated/services';
 import { StatusCodes } from '../generated/StatusCodes';
-import type { BrowseDescription, BrowseResult, ReferenceDescription } from '../generated/types';
-import { isNullNodeId, NULL_NODE_ID, resolveExpandedNodeId } from '../nodeId';
-import type { BrowseItem, BrowseOutcome, Reference } from '../serviceTypes';
+import type { BrowseDescription } from '../generated/types';
+import { NULL_NODE_ID } from '../nodeId';
+import type { BrowseItem, BrowseOutcome } from '../serviceTypes';
 import { hasContinuationPoint, MAX_EMPTY_PAGE_COUNT } from './continuationPoints';
+import { type BrowsePage, createBrowseCodec } from './createBrowseCodec';
 import { checkResultCount } from './operationResults';
 import { RequestBatcher } from './RequestBatcher';
 import type { RequestSender } from './RequestSender';
 import { sendCleanupRequest } from './sendCleanupRequest';
 
-/** Keeps the decoding of one response short enough not to block the UI. */
-const PAGE_SIZE = 1_000;
+/** About 400 kB. A server may choose smaller pages. */
+const PAGE_SIZE = 5_000;
 const MAX_REFERENCE_COUNT = 100_000;
 const ALL_NODE_CLASSES = 0;
 
 /** The pages of one node so far. */
-interface BrowseProgress extends BrowseResult {
+interface BrowseProgress extends BrowsePage {
   emptyPageCount: number;
 }
 
@@ -33,10 +33,7 @@ export function createBrowseBatcher(
     maxConcurrentBatchCount: 1,
     async sendBatch(items) {
       const results = await browseNodes(sender, items);
-      return results.map(({ statusCode, references }) => ({
-        statusCode,
-        references: references.map((reference) => createReference(reference, sender.namespaceUris)),
-      }));
+      return results.map(({ statusCode, references }) => ({ statusCode, references }));
     },
     createBadResult: (statusCode) => ({ statusCode, references: [] }),
   });
@@ -46,7 +43,7 @@ export function createBrowseBatcher(
 async function browseNodes(
   sender: RequestSender,
   items: readonly BrowseItem[],
-): Promise<BrowseResult[]> {
+): Promise<BrowsePage[]> {
   const results = await browseAllPages(sender, items);
   const deferredItems = items.filter((_, index) => isDeferred(results[index]));
   if (deferredItems.length === 0 || deferredItems.length === items.length) return results;
@@ -54,15 +51,16 @@ async function browseNodes(
   return results.map((result) => (isDeferred(result) && repeatedResults.shift()) || result);
 }
 
-function isDeferred(result: BrowseResult | undefined): boolean {
+function isDeferred(result: BrowsePage | undefined): boolean {
   return result?.statusCode === StatusCodes.BadNoContinuationPoints;
 }
 
 async function browseAllPages(
   sender: RequestSender,
   items: readonly BrowseItem[],
-): Promise<BrowseResult[]> {
-  const { results } = await sender.sendRequest(BrowseService, {
+): Promise<BrowsePage[]> {
+  const codec = createBrowseCodec(BrowseService, sender.namespaceUris);
+  const { results } = await sender.sendRequest(codec, {
     view: { viewId: NULL_NODE_ID, timestamp: MIN_DATE_TIME_MS, viewVersion: 0 },
     requestedMaxReferencesPerNode: PAGE_SIZE,
     nodesToBrowse: items.map(createBrowseDescription),
@@ -88,13 +86,14 @@ function needsNextPage(node: BrowseProgress): boolean {
 }
 
 async function appendNextPages(sender: RequestSender, nodes: BrowseProgress[]): Promise<void> {
-  const { results } = await sender.sendRequest(BrowseNextService, {
+  const codec = createBrowseCodec(BrowseNextService, sender.namespaceUris);
+  const { results } = await sender.sendRequest(codec, {
     releaseContinuationPoints: false,
     continuationPoints: nodes.map((node) => node.continuationPoint),
   });
   checkResultCount(results, nodes.length);
   nodes.forEach((node, index) => {
-    const page = results[index] as BrowseResult;
+    const page = results[index] as BrowsePage;
     node.statusCode = page.statusCode;
     node.continuationPoint = page.continuationPoint;
     node.references = node.references.concat(page.references);
@@ -120,29 +119,4 @@ function createBrowseDescription(item: BrowseItem): BrowseDescription {
     nodeClassMask: ALL_NODE_CLASSES,
     resultMask: BrowseResultMask.All,
   };
-}
-
-function createReference(
-  description: ReferenceDescription,
-  namespaceUris: readonly string[],
-): Reference {
-  const { browseName, typeDefinition } = description;
-  return {
-    referenceTypeId: description.referenceTypeId,
-    nodeId: resolveNamespaceUri(description.nodeId, namespaceUris),
-    browseName,
-    displayName: description.displayName.text || browseName.name,
-    nodeClass: description.nodeClass,
-    typeDefinitionId: isNullNodeId(typeDefinition)
-      ? null
-      : resolveNamespaceUri(typeDefinition, namespaceUris),
-  };
-}
-
-function resolveNamespaceUri(
-  nodeId: ExpandedNodeId,
-  namespaceUris: readonly string[],
-): ExpandedNodeId {
-  if (!nodeId.startsWith('nsu=')) return nodeId;
-  return resolveExpandedNodeId(nodeId, namespaceUris) ?? nodeId;
 }

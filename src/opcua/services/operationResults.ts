@@ -1,4 +1,9 @@
-import { ResponseMissingError } from '../errors';
+import type { StatusCode } from '../builtInTypes';
+import { ResponseMissingError, ServiceError } from '../errors';
+
+export function isServiceFault(error: unknown, statusCode: StatusCode): boolean {
+  return error instanceof ServiceError && error.statusCode === statusCode;
+}
 
 /** Results are matched to operations by index, so any other count makes all of them unusable. */
 export function checkResultCount(results: readonly unknown[], operationCount: number): void {

@@ -1,8 +1,11 @@
-import { BuiltInType, type DataValue, type QualifiedName } from '../builtInTypes';
+import { BuiltInType, type DataValue, type NodeId, type QualifiedName } from '../builtInTypes';
+import type { BinaryWriter } from '../encoding/BinaryWriter';
+import type { ServiceCodec } from '../encoding/ServiceCodec';
+import { encodeReadValueId } from '../generated/encoders';
 import { TimestampsToReturn } from '../generated/enumerations';
 import { ReadService } from '../generated/services';
-import type { ReadValueId } from '../generated/types';
-import type { ReadItem } from '../serviceTypes';
+import type { ReadResponse, ReadValueId } from '../generated/types';
+import { AttributeId, type ReadItem } from '../serviceTypes';
 import { RequestBatcher } from './RequestBatcher';
 import type { RequestSender } from './RequestSender';
 
@@ -13,18 +16,41 @@ export function createReadValueId({ nodeId, attributeId }: ReadItem): ReadValueI
   return { nodeId, attributeId, indexRange: null, dataEncoding: DEFAULT_DATA_ENCODING };
 }
 
+/** Keeps the bytes of each Value item: polls repeat them, and encoding costs more than decoding. */
+function createCachingReadService(): ServiceCodec<
+  { nodesToRead: readonly ReadItem[] },
+  ReadResponse
+> {
+  const encodedItems = new Map<NodeId, Uint8Array>();
+
+  function encodeItem(writer: BinaryWriter, item: ReadItem): void {
+    const isValueItem = item.attributeId === AttributeId.Value;
+    const encodedItem = isValueItem && encodedItems.get(item.nodeId);
+    if (encodedItem) return writer.writeBytes(encodedItem);
+    const startOffset = writer.byteLength;
+    encodeReadValueId(writer, createReadValueId(item));
+    if (isValueItem) encodedItems.set(item.nodeId, writer.toBytes().slice(startOffset));
+  }
+
+  return {
+    ...ReadService,
+    encodeRequest(writer, { nodesToRead }) {
+      writer.writeDouble(0); // maxAge
+      writer.writeInt32(TimestampsToReturn.Both);
+      writer.writeArray(nodesToRead, encodeItem);
+    },
+  };
+}
+
 /** The Read service (OPC 10000-4 §5.11.2). */
 export function createReadBatcher(sender: RequestSender): RequestBatcher<ReadItem, DataValue> {
+  const readService = createCachingReadService();
   return new RequestBatcher<ReadItem, DataValue>({
     operationLimit: sender.operationLimits.maxNodesPerRead,
     // More than one, so that a read of a slow device behind a gateway does not delay the others.
     maxConcurrentBatchCount: 4,
     async sendBatch(items) {
-      const response = await sender.sendRequest(ReadService, {
-        maxAge: 0,
-        timestampsToReturn: TimestampsToReturn.Both,
-        nodesToRead: items.map(createReadValueId),
-      });
+      const response = await sender.sendRequest(readService, { nodesToRead: items });
       return response.results;
     },
     createBadResult: (statusCode) => ({

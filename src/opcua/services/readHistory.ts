@@ -15,7 +15,8 @@ import { DEFAULT_DATA_ENCODING } from './read';
 import type { RequestSender } from './RequestSender';
 import { sendCleanupRequest } from './sendCleanupRequest';
 
-const PAGE_SIZE = 1_000;
+/** About one chunk of 64 KiB for numeric values. A server may choose smaller pages. */
+const PAGE_SIZE = 3_500;
 
 interface HistoryPage extends Omit<HistoryReadResult, 'historyData'> {
   values: DataValue[];
@@ -113,12 +114,21 @@ function decodePage(
   const encodingId = NodeIds.HistoryData_Encoding_DefaultBinary;
   const values = unpackExtensionObject(historyData, encodingId, decodeHistoryData)?.dataValues;
   if (!values) return { ...result, statusCode: StatusCodes.BadDecodingError, values: [] };
-  return { ...result, values: values.filter((value) => !isBoundingValue(value, query)) };
+  return { ...result, values: trimBoundingValues(values, query) };
 }
 
 /** Some servers return bounding values although `returnBounds` is false. */
-function isBoundingValue(value: DataValue, query: HistoryQuery): boolean {
-  if (value.statusCode === StatusCodes.BadBoundNotFound) return true;
-  const timeMs = value.sourceTimestampMs ?? value.serverTimestampMs;
-  return timeMs !== null && (timeMs < query.startTimeMs || timeMs > query.endTimeMs);
+function trimBoundingValues(
+  values: DataValue[],
+  { startTimeMs, endTimeMs }: HistoryQuery,
+): DataValue[] {
+  function isSample({ statusCode, sourceTimestampMs, serverTimestampMs }: DataValue): boolean {
+    const timeMs = sourceTimestampMs ?? serverTimestampMs ?? startTimeMs;
+    return (
+      timeMs >= startTimeMs && timeMs <= endTimeMs && statusCode !== StatusCodes.BadBoundNotFound
+    );
+  }
+
+  const firstIndex = values.findIndex(isSample);
+  return firstIndex < 0 ? [] : values.slice(firstIndex, values.findLastIndex(isSample) + 1);
 }

@@ -1,10 +1,10 @@
 import { getReconnectDelayMs } from '@/lib/backoff';
 
 import { BuiltInType } from '../../builtInTypes';
-import { ResponseMissingError } from '../../errors';
 import { NodeIds } from '../../generated/NodeIds';
 import { StatusCodes } from '../../generated/StatusCodes';
 import { callMethod } from '../commands';
+import { isServiceFault } from '../operationResults';
 import type { RequestSender } from '../RequestSender';
 
 /** Calls ConditionRefresh for one subscription (OPC 10000-9 §5.5.7). */
@@ -28,7 +28,7 @@ export class ConditionRefresher {
       });
       if (statusCode === StatusCodes.BadRefreshInProgress) this.scheduleRefresh();
     } catch (error) {
-      if (error instanceof ResponseMissingError) this.scheduleRefresh();
+      if (!isServiceFault(error, StatusCodes.BadServiceUnsupported)) this.scheduleRefresh();
     }
   }
 

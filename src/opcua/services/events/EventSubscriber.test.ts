@@ -3,6 +3,7 @@ import {
   createResultResponse,
   ScriptedEventServer,
 } from '../../../../tests/support/ScriptedEventServer';
+import { createFault } from '../../../../tests/support/ScriptedSender';
 import { NodeIds } from '../../generated/NodeIds';
 import { StatusCodes } from '../../generated/StatusCodes';
 
@@ -99,6 +100,18 @@ describe('a refresh', () => {
     await jest.advanceTimersByTimeAsync(10_000);
 
     expect(server.getRefreshedSubscriptionIds()).toEqual([1, 1]);
+  });
+
+  it.each([
+    ['is requested again', 'BadOutOfMemory', [1, 1]],
+    ['is not requested again', 'BadServiceUnsupported', [1]],
+  ])('%s after the fault %s', async (_behaviour, statusName, expectedIds) => {
+    server.sender.handlers.Call = () => Promise.reject(createFault(StatusCodes[statusName]));
+    await server.subscribe();
+
+    await jest.advanceTimersByTimeAsync(1_000);
+
+    expect(server.getRefreshedSubscriptionIds()).toEqual(expectedIds);
   });
 
   it('is not reported as ended when the queue overflowed during it', async () => {

@@ -1,5 +1,4 @@
-import type { StatusCode } from '../../builtInTypes';
-import { NotConnectedError, ServiceError } from '../../errors';
+import { NotConnectedError } from '../../errors';
 import {
   CreateSubscriptionService,
   DeleteSubscriptionsService,
@@ -11,6 +10,7 @@ import type {
   PublishResponse,
   SubscriptionAcknowledgement,
 } from '../../generated/types';
+import { isServiceFault } from '../operationResults';
 import type { RequestSender } from '../RequestSender';
 import { sendCleanupRequest } from '../sendCleanupRequest';
 import { Subscription, type SubscriptionListener } from './Subscription';
@@ -27,10 +27,6 @@ const SUBSCRIPTION_PARAMETERS: CreateSubscriptionRequest = {
 };
 
 const PUBLISH_RETRY_DELAY_MS = 1_000;
-
-function hasStatusCode(error: unknown, statusCode: StatusCode): boolean {
-  return error instanceof ServiceError && error.statusCode === statusCode;
-}
 
 /**
  * The subscriptions of one connection, and the Publish loop that they share (OPC 10000-4 §5.14).
@@ -57,7 +53,7 @@ export class SubscriptionManager {
     try {
       return await this.addSubscription(listener);
     } catch (error) {
-      const isAtLimit = hasStatusCode(error, StatusCodes.BadTooManySubscriptions);
+      const isAtLimit = isServiceFault(error, StatusCodes.BadTooManySubscriptions);
       if (!isAtLimit || !(await this.deleteOneOrphan())) throw error;
       return this.addSubscription(listener);
     }
@@ -141,7 +137,7 @@ export class SubscriptionManager {
         timeoutMs,
       );
     } catch (error) {
-      if (hasStatusCode(error, StatusCodes.BadNoSubscription)) {
+      if (isServiceFault(error, StatusCodes.BadNoSubscription)) {
         for (const subscription of subscriptions) subscription.reportLoss();
       }
       return null;

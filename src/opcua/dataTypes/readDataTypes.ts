@@ -30,7 +30,7 @@ const ATTRIBUTE_IDS = [
 ];
 
 /** The properties with an enumeration's names before version 1.04 (OPC 10000-3 §5.8.3). */
-export const ENUM_PROPERTY_NAMES = ['EnumStrings', 'EnumValues'];
+const ENUM_PROPERTY_NAMES = ['EnumStrings', 'EnumValues'];
 
 /** Takes one Browse for each level of the type hierarchy and at most three further requests. */
 export async function readDataTypes(

@@ -1,0 +1,43 @@
+import { DecodingError } from '@/opcua/encoding/DecodingError';
+import { unpackExtensionObject } from '@/opcua/encoding/extensionObject';
+import { decodeResponseMessage } from '@/opcua/encoding/serviceMessages';
+import { ServiceError } from '@/opcua/errors';
+import { decodeEventNotificationList, decodeHistoryData } from '@/opcua/generated/decoders';
+import * as services from '@/opcua/generated/services';
+import { createServerEvent } from '@/opcua/services/events/eventFields';
+
+import { generateMutations } from '../support/mutateBytes';
+import { REFERENCE_RESPONSES } from '../support/referenceResponses';
+
+/** Also decodes the ExtensionObjects that hold history and events. */
+function decodeMessage(serviceName: string, bytes: Uint8Array): void {
+  const { response } = decodeResponseMessage(services[serviceName], bytes);
+  for (const { historyData } of serviceName === 'HistoryReadService' ? response.results : []) {
+    unpackExtensionObject(historyData, historyData.typeId, decodeHistoryData);
+  }
+  for (const data of response.notificationMessage?.notificationData ?? []) {
+    const list = unpackExtensionObject(data, data.typeId, decodeEventNotificationList);
+    list?.events.forEach(({ eventFields }) => createServerEvent(eventFields, 0));
+  }
+}
+
+/**
+ * Decodes `mutationCount` seeded mutations of service responses. Returns a description of each one
+ * that fails with anything but a `DecodingError` or a `ServiceError`.
+ */
+export function mutateBinaryMessages(mutationCount: number, seed: number): string[] {
+  const serviceNames = Object.keys(REFERENCE_RESPONSES);
+  const samples = Object.values(REFERENCE_RESPONSES);
+  const violations: string[] = [];
+  for (const { sampleIndex, bytes } of generateMutations(samples, mutationCount, seed)) {
+    try {
+      decodeMessage(serviceNames[sampleIndex], bytes);
+    } catch (error) {
+      if (error instanceof DecodingError || error instanceof ServiceError) continue;
+      violations.push(
+        `${serviceNames[sampleIndex]} threw ${error} for ${Buffer.from(bytes).toString('hex')}`,
+      );
+    }
+  }
+  return violations;
+}

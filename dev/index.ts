@@ -22,7 +22,7 @@ declare global {
 /** Returns a platform whose storage reads wait until the demo workspace is installed. */
 function createDemoPlatform(platform: Platform): Platform {
   const { storage } = platform;
-  const installation = installDemoWorkspace(platform);
+  const installation = installDemoWorkspace(platform).catch(console.error);
   return {
     ...platform,
     storage: {

@@ -10,6 +10,7 @@ import { startBridge } from './bridge/startBridge';
 import { OFFLINE_EXPO_ENV } from './expoCli';
 
 const SIMULATOR_PORT = 4840;
+const MQTT_BROKER_PORT = 1883;
 const PORT_POLL_INTERVAL_MS = 250;
 
 async function isPortListening(port: number): Promise<boolean> {
@@ -55,6 +56,7 @@ async function main(): Promise<void> {
   await assertPortsAreFree({
     preview: previewPort,
     simulator: SIMULATOR_PORT,
+    'MQTT broker': MQTT_BROKER_PORT,
     bridge: DEFAULT_BRIDGE_PORT,
   });
 
@@ -64,11 +66,15 @@ async function main(): Promise<void> {
   });
   const { result } = concurrently(
     [
-      { name: 'simulator', command: `tsx dev/simulator/main.ts --port ${SIMULATOR_PORT}` },
+      {
+        name: 'simulator',
+        command: `tsx dev/simulator/main.ts --port ${SIMULATOR_PORT} --mqtt-port ${MQTT_BROKER_PORT}`,
+      },
       {
         name: 'preview',
         command: `expo start dev --localhost --port ${previewPort}`,
-        env: OFFLINE_EXPO_ENV,
+        // Metro cannot serve a lazy bundle for a file outside the project root, which is dev/.
+        env: { ...OFFLINE_EXPO_ENV, EXPO_NO_METRO_LAZY: '1' },
       },
     ],
     { killOthersOn: ['success', 'failure'], prefixColors: ['auto'] },

@@ -1,4 +1,8 @@
-import type { ConnectOptions, SessionInfo } from '@/opcua/connectionTypes';
+import {
+  type ConnectOptions,
+  needsApplicationCredentials,
+  type SessionInfo,
+} from '@/opcua/connectionTypes';
 import { ChannelError, ServiceError } from '@/opcua/errors';
 import { StatusCodes } from '@/opcua/generated/StatusCodes';
 import { DEFAULT_TIMEOUTS } from '@/opcua/session/ClientContext';
@@ -68,15 +72,17 @@ function checkCredentials(
   progress: ConnectProgress,
 ): void {
   const { securityPolicy, messageMode, userIdentity } = options;
-  const hasPassword = userIdentity.authType === 'username';
+  const { authType } = userIdentity;
+  const hasPassword = authType === 'username';
   const isEncrypted = server.encryptsPasswords || messageMode === 'SignAndEncrypt';
   if (hasPassword && !isEncrypted && !options.allowUnencryptedPassword) {
     throw new ChannelError('passwordUnencrypted', `messageMode ${messageMode} does not encrypt`);
   }
-  if (securityPolicy !== 'None' && !options.applicationCredentials) {
-    throw new Error(`securityPolicy ${securityPolicy} requires applicationCredentials`);
+  if (needsApplicationCredentials(securityPolicy, authType) && !options.applicationCredentials) {
+    throw new Error(`applicationCredentials is null for ${securityPolicy} and ${authType}`);
   }
-  if (securityPolicy !== 'None' && server.rejectsClientCertificates) {
+  progress.hasSentClientCertificate = securityPolicy !== 'None';
+  if (progress.hasSentClientCertificate && server.rejectsClientCertificates) {
     throw new ServiceError(StatusCodes.BadSecurityChecksFailed, 'client certificate is untrusted');
   }
   progress.stage = 'login';

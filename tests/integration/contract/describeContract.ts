@@ -8,7 +8,10 @@ import { FaultProxy } from '../../support/FaultProxy';
 import { type Simulator, startSimulator } from '../../support/startSimulator';
 import { createConnectOptions, createTestClient } from '../../support/testClient';
 
-type ContractOptions = Pick<SimulatorOptions, 'hasCompanionMachines' | 'hasExtraNamespace'>;
+type ContractOptions = Pick<
+  SimulatorOptions,
+  'hasCompanionMachines' | 'hasExtraNamespace' | 'rejectsClientCertificates'
+>;
 
 interface Implementation {
   client: OpcUaClient;
@@ -25,6 +28,7 @@ interface ContractContext extends Implementation {
 async function startFakeImplementation(options: ContractOptions): Promise<Implementation> {
   const server = new FakeOpcUaServer();
   if (options.hasExtraNamespace) server.insertNamespace();
+  server.rejectsClientCertificates = options.rejectsClientCertificates ?? false;
   return {
     client: new FakeOpcUaClient(server),
     server,

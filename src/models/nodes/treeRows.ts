@@ -54,7 +54,9 @@ export function listTreeRows(
     const isOpen = isMatch && branch !== undefined && expandedKeys.has(node.key);
     const row: TreeRow = { kind: 'node', node, depth, isExpanded: isOpen };
     const rowCount = rows.push(row);
-    for (const child of branch?.children ?? []) appendSubtree(child, depth + 1, isOpen);
+    if (isOpen || query !== '') {
+      for (const child of branch?.children ?? []) appendSubtree(child, depth + 1, isOpen);
+    }
 
     const hasChildRows = rows.length > rowCount;
     if (hasChildRows) row.isExpanded = true;

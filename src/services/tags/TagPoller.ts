@@ -36,6 +36,7 @@ export class TagPoller {
   private activePoll: Promise<void> = Promise.resolve();
   private queuedPoll: Promise<void> | null = null;
   private pollTimer: ReturnType<typeof setTimeout> | undefined;
+  private overdueTimer: ReturnType<typeof setTimeout> | undefined;
   private readonly requestedTagIds = new Set<string>();
   private nextRelinkTimeMs = 0;
   private wasInterrupted = false;
@@ -94,6 +95,7 @@ export class TagPoller {
 
   private interruptPolling(): void {
     clearTimeout(this.pollTimer);
+    clearTimeout(this.overdueTimer);
     this.revision++;
     this.nextRelinkTimeMs = 0;
     this.wasInterrupted = true;
@@ -118,11 +120,11 @@ export class TagPoller {
 
     const startTimeMs = performance.now();
     const retriesBrokenLinks = startTimeMs >= this.nextRelinkTimeMs;
-    const overdueTimer = setTimeout(() => this.markOverdue(), OVERDUE_TIMEOUT_MS);
+    this.overdueTimer = setTimeout(() => this.markOverdue(), OVERDUE_TIMEOUT_MS);
     const changes = await this.readChanges({ ...options, session }, retriesBrokenLinks).catch(
       (error: unknown) => ({ isLive: false, errorMessage: describeRequestError(error) }),
     );
-    clearTimeout(overdueTimer);
+    clearTimeout(this.overdueTimer);
     if (revision !== this.revision) return;
 
     // A queued poll may have been requested for the same tags after this one had read them.

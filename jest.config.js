@@ -51,7 +51,6 @@ module.exports = {
       setupFilesAfterEnv: ['<rootDir>/tests/support/setUpScreenTests.tsx'],
       moduleNameMapper: {
         '\\.css$': '<rootDir>/tests/support/emptyModule.ts',
-        '^react-native-reanimated/mock$': 'react-native-reanimated',
         '^react-native-gesture-handler/ReanimatedSwipeable$':
           'react-native-gesture-handler/src/components/ReanimatedSwipeable',
         ...sharedOptions.moduleNameMapper,

@@ -9,6 +9,9 @@ jest.mock('react-native-keyboard-controller', () =>
 );
 jest.mock('expo-font', () => ({ useFonts: () => [true, null] }));
 
+// expo-router installs Reanimated's packaged mock, which lacks what react-native-sortables uses.
+jest.mock('react-native-reanimated/mock', () => jest.requireActual('react-native-reanimated'));
+
 // Metro compiles the style sheet, so under Jest a colour token resolves to a fixed value.
 jest.mock('uniwind', () => {
   const colors = Array(32).fill('#808080');

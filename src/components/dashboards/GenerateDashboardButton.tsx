@@ -1,14 +1,13 @@
 import { router } from 'expo-router';
 import LayoutDashboard from 'lucide-react-native/icons/layout-dashboard';
-import { type ReactElement, useEffect, useRef, useState } from 'react';
+import { type ReactElement, useEffect, useRef } from 'react';
 
 import { Button, type ButtonProps } from '@/components/ui/Button';
 import { useAddDashboard } from '@/hooks/useAddDashboard';
 import { useServices } from '@/hooks/useServices';
-import { useShowError } from '@/hooks/useShowToast';
+import { useServerAction } from '@/hooks/useServerAction';
 import type { ServerSession } from '@/models/connection/ServerSession';
 import type { CompanionSpec } from '@/models/dashboards/companionSpecs';
-import { describeRequestError } from '@/models/describeRequestError';
 import type { BrowsedNode } from '@/models/nodes/BrowsedNode';
 import { generateDashboard } from '@/services/companion/generateDashboard';
 
@@ -30,26 +29,18 @@ export function GenerateDashboardButton({
 }: GenerateDashboardButtonProps): ReactElement {
   const { workspaceRepository } = useServices();
   const addDashboard = useAddDashboard();
-  const showError = useShowError();
-  const [isGenerating, setIsGenerating] = useState(false);
+  const [isGenerating, runAction] = useServerAction();
   const abortControllerRef = useRef<AbortController>(null);
   useEffect(() => () => abortControllerRef.current?.abort(), []);
 
-  async function openGeneratedDashboard(signal: AbortSignal): Promise<void> {
+  async function openGeneratedDashboard(): Promise<void> {
+    const abortController = new AbortController();
+    abortControllerRef.current = abortController;
     const template = await generateDashboard(workspaceRepository, session, node, specs);
-    const dashboardId = signal.aborted ? null : addDashboard(template);
+    const dashboardId = abortController.signal.aborted ? null : addDashboard(template);
     if (dashboardId === null) return;
     onGenerated?.();
-    router.push(`/dashboard/${dashboardId}`);
-  }
-
-  function handlePress(): void {
-    abortControllerRef.current?.abort();
-    abortControllerRef.current = new AbortController();
-    setIsGenerating(true);
-    openGeneratedDashboard(abortControllerRef.current.signal)
-      .catch((error: unknown) => showError(error, describeRequestError(error)))
-      .finally(() => setIsGenerating(false));
+    router.navigate(`/dashboard/${dashboardId}`);
   }
 
   return (
@@ -58,7 +49,7 @@ export function GenerateDashboardButton({
       label="Generate dashboard"
       icon={LayoutDashboard}
       isLoading={isGenerating}
-      onPress={handlePress}
+      onPress={() => runAction(openGeneratedDashboard)}
     />
   );
 }

@@ -59,6 +59,13 @@ function stackItems<T extends GridItem>(items: readonly T[]): T[] {
   });
 }
 
+/** Stacks `item` on those of the stacked `others` that end above it, and the rest on `item`. */
+function stackAround<T extends GridItem>(others: readonly T[], item: T): T[] {
+  const itemsAbove = others.filter(({ y, h }) => y + h <= item.y);
+  const remaining = others.filter(({ y, h }) => y + h > item.y);
+  return sortByPosition(stackItems([...itemsAbove, item, ...remaining]));
+}
+
 function clampToGrid<T extends GridItem>(item: T): T {
   const w = Math.min(item.w, COLUMN_COUNT);
   const h = Math.min(item.h, MAX_ITEM_HEIGHT);
@@ -108,13 +115,9 @@ export function moveItem<T extends GridItem>(
   const moved = { ...item, x: findNearest(getAlignedColumns(item.w), position.x), y: position.y };
   const remaining = layout.filter(({ id }) => id !== item.id);
   const others = stackItems(shiftPassedItems(remaining, item, moved));
-  const slotsBelowOthers = others.flatMap((other, index) =>
-    sharesColumns(other, moved) ? { index: index + 1, y: other.y + other.h } : [],
-  );
-  const { index } = findMinimum([{ index: 0, y: 0 }, ...slotsBelowOthers], (slot) =>
-    Math.abs(slot.y - moved.y),
-  );
-  return sortByPosition(stackItems([...others.slice(0, index), moved, ...others.slice(index)]));
+  const bottomRows = others.filter((other) => sharesColumns(other, moved)).map(({ y, h }) => y + h);
+  const topRow = findNearest([0, ...bottomRows], moved.y);
+  return stackAround(others, { ...moved, y: topRow });
 }
 
 /** Gives `item` of `layout` the valid size nearest to `size`, and pushes overlapped items down. */
@@ -123,7 +126,5 @@ export function resizeItem<T extends GridItem>(layout: readonly T[], item: T, si
   const x = getAlignedColumns(w).find((column) => column >= item.x) ?? COLUMN_COUNT - w;
   const resized = clampToGrid({ ...item, x, w, h: size.h });
   const others = layout.filter(({ id }) => id !== item.id);
-  const itemsAbove = others.filter(({ y }) => y < item.y);
-  const remaining = others.filter(({ y }) => y >= item.y);
-  return sortByPosition(stackItems([...itemsAbove, resized, ...remaining]));
+  return stackAround(others, resized);
 }

@@ -27,11 +27,11 @@ function getFraction(value: number, { min, max }: Scale): number {
   return clamp((value / 2 - min / 2) / (max / 2 - min / 2), 0, 1);
 }
 
-/** Returns the filled part of the scale, which lies between zero and `value`. */
+/** Returns the filled part, from `min` to `value`, or from zero when the scale has both signs. */
 export function getFillFractions(value: number, scale: Scale): [start: number, end: number] {
-  const zeroFraction = getFraction(0, scale);
-  const valueFraction = Number.isNaN(value) ? zeroFraction : getFraction(value, scale);
-  return [Math.min(zeroFraction, valueFraction), Math.max(zeroFraction, valueFraction)];
+  const originFraction = scale.max > 0 ? getFraction(0, scale) : 0;
+  const valueFraction = Number.isNaN(value) ? originFraction : getFraction(value, scale);
+  return [Math.min(originFraction, valueFraction), Math.max(originFraction, valueFraction)];
 }
 
 export function listThresholds({ lowAlarm, highAlarm }: Thresholds): number[] {
@@ -59,7 +59,7 @@ export function suggestScale(value: number, thresholds: Thresholds): Scale {
 
 /** Formats a limit of a scale in a few characters. */
 export function formatLimit(limit: number): string {
-  const text = String(Number(limit.toPrecision(4)));
+  const text = String(Number(limit.toPrecision(MAX_LIMIT_LENGTH)));
   return text.length <= MAX_LIMIT_LENGTH ? text : limit.toExponential(1).replace(/\.0|\+/g, '');
 }
 

@@ -69,6 +69,7 @@ export function FrameEditor({
         <View style={{ height: getGridHeight(rowCount, metrics) }}>
           {activeDrag?.kind === 'move' && (
             <View
+              testID="drop-target"
               className="absolute rounded-2xl border border-dashed border-primary bg-primary/12"
               style={getPreviewBounds(activeDrag.widget)}
             />

@@ -1,0 +1,173 @@
+import { act, screen, within } from '@testing-library/react-native';
+import { router } from 'expo-router';
+
+import { Card } from '@/components/ui/Card';
+
+import { LineNodeIds } from '../../dev/simulator/model/nodeIds';
+import {
+  ALARM_LOG_WIDGET,
+  createDashboardWorkspace,
+  createFieldWidget,
+  createNodeWidget,
+} from '../support/dashboardFixtures';
+import { advanceTime, pressControl } from '../support/renderApp';
+import { getWidget, renderDashboard } from '../support/renderDashboard';
+
+// Every render of a widget renders its card, so the calls of this spy count widget renders.
+jest.mock('@/components/ui/Card', () => ({
+  Card: jest.fn(jest.requireActual('@/components/ui/Card').Card),
+}));
+
+const VALUE_WIDGET_TYPES = ['number', 'gauge', 'bar', 'sparkline'];
+const TEMP_WIDGETS = VALUE_WIDGET_TYPES.map((type) =>
+  createFieldWidget(type, 'Temp', { unit: '°C' }),
+);
+
+function renderWidgets(widgets, overrides?) {
+  return renderDashboard(createDashboardWorkspace({ Overview: widgets }, overrides));
+}
+
+function listRenderedWidgets() {
+  return Card.mock.calls.map(([{ testID }]) => testID);
+}
+
+describe('Pub/Sub widgets', () => {
+  it('acceptance 9: a value above the high alarm turns the widget red', async () => {
+    const { publishValues } = await renderWidgets([createFieldWidget('gauge', 'Temp')]);
+    await publishValues([72]);
+    expect(getWidget('Temp').props.className).not.toContain('danger');
+
+    await publishValues([85]);
+
+    expect(getWidget('Temp').props.className).toContain('border-danger');
+    expect(within(getWidget('Temp')).getByText('High')).toBeVisible();
+  });
+
+  it.each([
+    ['waiting', [], 'Temp, Waiting'],
+    ['normal', [[72]], 'Temp, 72.0 °C'],
+    ['low', [[-5]], 'Temp, -5.0 °C, Low'],
+    ['high', [[85]], 'Temp, 85.0 °C, High'],
+  ])('shows the %s state in every type', async (_state, valueLists, expectedLabel) => {
+    const { publishValues } = await renderWidgets(TEMP_WIDGETS);
+    await publishValues(...valueLists);
+
+    expect(screen.getAllByLabelText(expectedLabel)).toHaveLength(4);
+  });
+
+  it('shows an alarm value as stale after 10 s without data', async () => {
+    const { publishValues } = await renderWidgets([createFieldWidget('number', 'Temp')]);
+    await publishValues([85]);
+    await advanceTime(10_100);
+
+    expect(getWidget('Temp')).toHaveTextContent(/Stale 10 s/);
+    expect(screen.getByText('85.0').props.className).toContain('text-stale');
+  });
+
+  it('shows the binding as missing when its source is deleted', async () => {
+    await renderWidgets(TEMP_WIDGETS, { sources: [], fields: [] });
+
+    expect(screen.getAllByText('Field not found. Tap to choose another.')).toHaveLength(4);
+  });
+
+  it('logs a spike of one message', async () => {
+    const { publishValues } = await renderWidgets([
+      createFieldWidget('number', 'Temp'),
+      ALARM_LOG_WIDGET,
+    ]);
+    await publishValues([72], [85], [72]);
+
+    expect(getWidget('Alarm log')).toHaveTextContent(/Temp back in range.*Temp above 80/);
+  });
+
+  it('omits the alarms of fields that the dashboard does not show', async () => {
+    const { publishValues } = await renderWidgets([
+      createFieldWidget('number', 'Pressure'),
+      ALARM_LOG_WIDGET,
+    ]);
+    await publishValues([85, 2]);
+
+    expect(screen.getByText('No threshold has been crossed')).toBeVisible();
+  });
+
+  it('re-renders only the widgets of a changed field', async () => {
+    const { publishValues } = await renderWidgets([
+      ...TEMP_WIDGETS,
+      createFieldWidget('gauge', 'Pressure'),
+      ALARM_LOG_WIDGET,
+    ]);
+    await publishValues([72, 2.4]);
+    Card.mockClear();
+
+    await publishValues([72, 2.5]);
+
+    expect(listRenderedWidgets()).toEqual(['widget-Pressure']);
+  });
+});
+
+describe('node widgets', () => {
+  const levelWidget = createNodeWidget('gauge', 'Level', LineNodeIds.tankLevel, { highAlarm: 99 });
+
+  it('shows the name of a Bad status instead of a value in every type', async () => {
+    await renderWidgets(
+      VALUE_WIDGET_TYPES.map((type) => createNodeWidget(type, 'Flow', LineNodeIds.flowRate)),
+    );
+
+    expect(screen.getAllByText('BadSensorFailure')).toHaveLength(4);
+  });
+
+  it('logs a crossed threshold', async () => {
+    const { opcUaServer } = await renderWidgets([levelWidget, ALARM_LOG_WIDGET]);
+    opcUaServer.setValue(LineNodeIds.tankLevel, 100);
+    await advanceTime(1_000);
+
+    expect(screen.getByText('Level above 99')).toBeVisible();
+  });
+
+  it('re-renders only the widget of a changed node', async () => {
+    const { opcUaServer } = await renderWidgets([
+      levelWidget,
+      createNodeWidget('number', 'Volume', LineNodeIds.fillVolume),
+      createNodeWidget('packmlBadge', 'State', LineNodeIds.filler),
+    ]);
+    Card.mockClear();
+
+    opcUaServer.setValue(LineNodeIds.tankLevel, 1);
+    await advanceTime(1_000);
+
+    expect(listRenderedWidgets()).toEqual(['widget-Level']);
+  });
+
+  it('sends no reads while another screen covers the dashboard', async () => {
+    const { opcUaServer } = await renderWidgets([levelWidget]);
+    act(() => router.push('/settings'));
+    const readCount = opcUaServer.requests.read.length;
+
+    await advanceTime(3_000);
+
+    expect(readCount).toBeGreaterThan(0);
+    expect(opcUaServer.requests.read).toHaveLength(readCount);
+  });
+
+  it('removes the colour of a PackML state that is not live', async () => {
+    const { opcUaServer } = await renderWidgets([
+      createNodeWidget('packmlBadge', 'State', LineNodeIds.filler),
+    ]);
+    act(() => opcUaServer.dropConnections());
+    await advanceTime();
+
+    expect(screen.getByLabelText('State, Execute, Stale')).toBeVisible();
+    expect(screen.getByText('Execute').props.className).not.toContain('success');
+  });
+});
+
+it('acceptance 10: generating a PackML dashboard shows the state in its colour', async () => {
+  await renderDashboard(createDashboardWorkspace({}), '/server/server-1/browser');
+  await pressControl('Expand Line1');
+  await pressControl('Details of Filler');
+
+  await pressControl('Generate dashboard');
+
+  expect(screen.getByRole('heading', { name: 'PackML state' })).toBeVisible();
+  expect((await screen.findByText('Execute')).props.className).toContain('text-success');
+});

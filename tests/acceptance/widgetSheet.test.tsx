@@ -1,0 +1,118 @@
+import { fireEvent, screen, within } from '@testing-library/react-native';
+
+import { createDashboardWorkspace, createFieldWidget } from '../support/dashboardFixtures';
+import { advanceTime, enterText, pressControl } from '../support/renderApp';
+import { getWidget, renderDashboard } from '../support/renderDashboard';
+
+function queryPreview() {
+  return within(screen.getByTestId('widget-preview'));
+}
+
+describe('a new field widget', () => {
+  let app;
+
+  beforeEach(async () => {
+    app = await renderDashboard(
+      createDashboardWorkspace({ Overview: [] }, { servers: [], fields: [] }),
+    );
+    await pressControl('Add widget');
+    await pressControl(/^Data:/);
+    await app.publishValues([85]);
+    await pressControl(/^Field \d/);
+  });
+
+  it('saves the field with its threshold', async () => {
+    await enterText('Label', 'Outlet');
+    await enterText('Unit', '°C');
+    await enterText('High alarm', '80,5');
+    await pressControl('Save');
+
+    expect(app.readStoredWorkspace().fields).toMatchObject([{ payloadKey: 0, highAlarm: 80.5 }]);
+    expect(await screen.findByLabelText('Outlet, 85.0 °C, High')).toBeVisible();
+  });
+
+  it('stores nothing when it is discarded', async () => {
+    await pressControl('Cancel');
+    await pressControl('Discard');
+
+    expect(screen.queryByText('New widget')).toBeNull();
+    expect(app.readStoredWorkspace()).toMatchObject({ fields: [], widgets: [] });
+  });
+});
+
+describe('a new node widget', () => {
+  async function chooseNode(typeLabel, ...buttonNames) {
+    await renderDashboard(createDashboardWorkspace({ Overview: [] }, { sources: [], fields: [] }));
+    await pressControl('Add widget');
+    await pressControl(typeLabel, 'radio');
+    for (const name of [/^Data:/, 'Expand Line1', ...buttonNames]) await pressControl(name);
+    await advanceTime();
+  }
+
+  it('takes the label, unit and range from the server', async () => {
+    await chooseNode('Gauge', 'Expand Filler', 'Choose ProductTemperature');
+
+    const texts = ['Label', 'Unit', 'Maximum'].map(
+      (label) => screen.getByLabelText(label).props.value,
+    );
+    expect(texts).toEqual(['ProductTemperature', '°C', '20']);
+  });
+
+  it('shows one element of an array', async () => {
+    await chooseNode(
+      'Number',
+      'Expand Filler',
+      'Choose NozzleOffsets',
+      /^NozzleOffsets\[2]/,
+      'Save',
+    );
+
+    expect(await screen.findByLabelText('NozzleOffsets[2], -3 ms')).toBeVisible();
+  });
+
+  it('previews the state of a PackML machine', async () => {
+    await chooseNode('PackML', 'Choose Filler');
+
+    expect(await queryPreview().findByText('Execute')).toBeVisible();
+  });
+
+  it('refuses an object of another type for a PackML badge', async () => {
+    await chooseNode('PackML', 'Choose Capper');
+
+    expect(screen.getByText('Capper is not PackML equipment.')).toBeVisible();
+  });
+});
+
+describe('an existing widget', () => {
+  let app;
+
+  beforeEach(async () => {
+    app = await renderDashboard(
+      createDashboardWorkspace({ Overview: [createFieldWidget('gauge', 'Temp')] }),
+    );
+    await app.publishValues([72]);
+    fireEvent.press(getWidget('Temp'));
+  });
+
+  it('previews an unsaved threshold without applying it', async () => {
+    await enterText('High alarm', '70');
+
+    expect(queryPreview().getByLabelText('Temp, 72.0, High')).toBeVisible();
+    expect(app.readStoredWorkspace().fields[0].highAlarm).toBe(80);
+  });
+
+  it('removes a cleared threshold from the field', async () => {
+    await enterText('High alarm', '');
+    await pressControl('Save');
+
+    expect(app.readStoredWorkspace().fields[0]).not.toHaveProperty('highAlarm');
+  });
+
+  it('shows the error of an inverted range', async () => {
+    await enterText('Minimum', '50');
+    await enterText('Maximum', '10');
+    await pressControl('Save');
+
+    expect(screen.getByText('Must be above the minimum')).toBeVisible();
+  });
+});

@@ -4,7 +4,7 @@ import jsonRecordings from '../recordings/json.json';
 import uadpRecordings from '../recordings/uadp.json';
 
 /** The messages of each recording in dev/recordings by its name, in the order of transmission. */
-export const RECORDED_MESSAGES = {
+const RECORDED_MESSAGES = {
   uadp: new Map(
     uadpRecordings.map((recording) => [
       recording.name,

@@ -68,7 +68,7 @@ export function FieldList({
       getItemType={(item) => ('fields' in item ? 'writer' : 'field')}
       keyboardDismissMode="on-drag"
       ListHeaderComponent={header}
-      ListEmptyComponent={emptyState}
+      ListEmptyComponent={<View className="pt-6">{emptyState}</View>}
       ListFooterComponent={<LayoutSection source={source} />}
       renderItem={({ item }) =>
         'fields' in item ? (

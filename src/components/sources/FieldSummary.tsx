@@ -6,7 +6,6 @@ import { Badge } from '@/components/ui/Badge';
 import { Text } from '@/components/ui/Text';
 import { getStatusColor } from '@/components/values/getStatusColor';
 import { useLiveField } from '@/hooks/usePubSub';
-import { getDefaultFieldName } from '@/models/pubsub/fieldAddress';
 import { BuiltInType, getBuiltInTypeName } from '@/opcua/builtInTypes';
 import { getStatusName, isGoodStatus } from '@/opcua/statusCodes';
 import type { DiscoveredField, LiveField } from '@/stores/pubSubStore';
@@ -22,18 +21,22 @@ function describeField(
   if (isMissing) return 'The publisher changed its fields';
   if (dataValue && !isGoodStatus(dataValue.statusCode)) return getStatusName(dataValue.statusCode);
 
-  const { name, payloadKey, lowAlarm, highAlarm } = record;
+  const { lowAlarm, highAlarm } = record;
   const typeName = getBuiltInTypeName(builtInType) + (Array.isArray(dataValue?.value) ? '[]' : '');
   const parts = [builtInType === BuiltInType.Null ? 'No value yet' : typeName];
   if (lowAlarm !== undefined) parts.push(`low alarm ${lowAlarm}`);
   if (highAlarm !== undefined) parts.push(`high alarm ${highAlarm}`);
-  if (typeof payloadKey === 'number' && name === getDefaultFieldName(payloadKey))
-    parts.push('unnamed');
   return parts.join(' · ');
 }
 
+interface FieldSummaryProps {
+  field: DiscoveredField;
+  /** Appended to the second line. */
+  hint?: string;
+}
+
 /** The name, state and live value of a field, as children of a row. Only this part re-renders. */
-export function FieldSummary({ field }: { field: DiscoveredField }): ReactElement {
+export function FieldSummary({ field, hint }: FieldSummaryProps): ReactElement {
   const liveField = useLiveField(field.key);
   const { dataValue, alarmState, isStale, lastReceivedAtMs, isMissing } = liveField;
   return (
@@ -53,6 +56,7 @@ export function FieldSummary({ field }: { field: DiscoveredField }): ReactElemen
           numberOfLines={2}
         >
           {describeField(field, liveField)}
+          {hint !== undefined && ` · ${hint}`}
         </Text>
       </View>
       <FieldValue liveField={liveField} />

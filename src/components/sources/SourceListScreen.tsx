@@ -25,7 +25,7 @@ export function SourceListScreen(): ReactElement {
 
   return (
     <Screen>
-      <TabTitle title="Pub/Sub sources" subtitle={<NetworkSummary />}>
+      <TabTitle title="Sources" subtitle={<NetworkSummary />}>
         {sources.length > 0 && (
           <Button
             label="Add"
@@ -41,7 +41,7 @@ export function SourceListScreen(): ReactElement {
         <EmptyState
           icon={Radio}
           title="Listen to a publisher"
-          message="Add a UDP address or an MQTT broker. Its fields appear as soon as the first message arrives."
+          message="Receive OPC UA Pub/Sub over UDP or from an MQTT broker. Fields appear as soon as the first message arrives."
         >
           <Button label="Add source" icon={Plus} onPress={openNewSource} />
         </EmptyState>

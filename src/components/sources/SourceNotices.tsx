@@ -54,10 +54,14 @@ function FailureNotice({ sourceId }: { sourceId: string }): ReactElement | null 
 
 /** Explains why a source is not open, and which messages or fields it leaves out. */
 export function SourceNotices({ sourceId }: { sourceId: string }): ReactElement {
+  const { pubSubReceiver } = useServices();
   const { unreadableCount, lastUnreadableReason, droppedCount, isFieldLimitReached } =
     useSourceStatistics(sourceId);
   const editButton = (
     <NoticeButton label="Edit source" onPress={() => openSourceEditor(sourceId)} />
+  );
+  const resetButton = (
+    <NoticeButton label="Reset counts" onPress={() => pubSubReceiver.resetCounts(sourceId)} />
   );
   return (
     <>
@@ -68,7 +72,10 @@ export function SourceNotices({ sourceId }: { sourceId: string }): ReactElement 
           title={formatCount(unreadableCount, 'unreadable message')}
           message={UNREADABLE_MESSAGES[lastUnreadableReason]}
         >
-          {editButton}
+          <View className="flex-row flex-wrap gap-2">
+            {editButton}
+            {resetButton}
+          </View>
         </Notice>
       )}
       {droppedCount > 0 && (
@@ -76,7 +83,9 @@ export function SourceNotices({ sourceId }: { sourceId: string }): ReactElement 
           tone="warning"
           title={`${formatCount(droppedCount, 'message')} skipped`}
           message="They arrived faster than this phone can read them, so short spikes may be missed. Stop other sources, or slow the publisher down."
-        />
+        >
+          {resetButton}
+        </Notice>
       )}
       {isFieldLimitReached && (
         <Notice

@@ -29,6 +29,13 @@ export function getDefaultFieldName(payloadKey: PayloadKey): string {
   return typeof payloadKey === 'number' ? `Field ${payloadKey + 1}` : payloadKey;
 }
 
+export function isUnnamedField({
+  name,
+  payloadKey,
+}: Pick<PubSubField, 'name' | 'payloadKey'>): boolean {
+  return typeof payloadKey === 'number' && name === getDefaultFieldName(payloadKey);
+}
+
 /** An unknown version on either side is no evidence of a change. */
 export function areVersionsDifferent(
   left: number | null | undefined,

@@ -4,9 +4,9 @@ import type { DataSetLayout } from '@/pubsub/messages';
 
 import {
   areVersionsDifferent,
-  getDefaultFieldName,
   getFieldKey,
   getWriterKey,
+  isUnnamedField,
   type WriterAddress,
 } from './fieldAddress';
 
@@ -79,13 +79,12 @@ export function remapFields(
     const metadataName = field.metadataName ?? nameAtIndex;
     if (!metadataName) return {};
 
-    const isUnnamed = payloadKey !== null && field.name === getDefaultFieldName(payloadKey);
     return {
       payloadKey:
         metadataName === nameAtIndex ? payloadKey : (indexesByName.get(metadataName) ?? null),
       majorVersion: metadata.majorVersion ?? undefined,
       metadataName,
-      name: isUnnamed ? metadataName : field.name,
+      name: isUnnamedField(field) ? metadataName : field.name,
     };
   });
 }

@@ -48,7 +48,7 @@ export function formatSourceAddress(source: PubSubSource): string {
   if (source.transport === 'mqtt') return source.brokerUrl;
   return isMulticastAddress(source.address)
     ? `${source.address}:${source.port}`
-    : `Unicast :${source.port}`;
+    : `Unicast port ${source.port}`;
 }
 
 /** Returns the form in which a broker's URL is stored, which is also its trust key. */

@@ -3,10 +3,12 @@ import { MqttClient } from 'mqtt';
 
 import type { Platform } from '@/platform/Platform';
 
+import { MAX_MESSAGE_BYTE_LENGTH } from '../limits';
 import { getMetadataTopicFilter } from '../mqttTopics';
 import {
   type MqttReceiveOptions,
   PubSubTransportError,
+  type ReceivedMessage,
   type ReceiveListener,
 } from '../PubSubTransport';
 import { BROKER_TIMEOUT_MS, BrokerStream } from './BrokerStream';
@@ -69,8 +71,15 @@ class MqttReceiver {
     client.on('packetreceive', () => this.stream.resetBacklog());
     client.on('connect', () => this.subscribe(client));
     client.on('message', (origin, bytes, { retain }) => {
-      if (this.state !== 'closed') this.listener.onMessage({ bytes, origin, isRetained: retain });
+      if (this.state !== 'closed') this.deliverMessage({ bytes, origin, isRetained: retain });
     });
+  }
+
+  /** A message with a large backlog behind it is too old to be shown as live. */
+  private deliverMessage(message: ReceivedMessage): void {
+    const isOutdated = !message.isRetained && this.stream.readableLength > MAX_MESSAGE_BYTE_LENGTH;
+    if (isOutdated) this.listener.onMessagesDropped(1);
+    else this.listener.onMessage(message);
   }
 
   private subscribe(client: MqttClient): void {

@@ -81,6 +81,12 @@ export class PubSubReceiver {
     this.sessions.get(sourceId)?.connection.close();
   }
 
+  /** Sets the counts of lost, unreadable and dropped messages to zero. */
+  resetCounts(sourceId: string): void {
+    this.sessions.get(sourceId)?.reader.counters.resetFaults();
+    this.updateStore();
+  }
+
   /**
    * Returns the record of each field, and creates the missing ones in one workspace update. Throws a
    * `UserError` when a limit refuses that update.

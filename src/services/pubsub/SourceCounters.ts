@@ -34,6 +34,11 @@ export class SourceCounters {
     this.values.messagesPerSecond = 0;
   }
 
+  resetFaults(): void {
+    const { messagesPerSecond, isFieldLimitReached } = this.values;
+    Object.assign(this.values, EMPTY_STATISTICS, { messagesPerSecond, isFieldLimitReached });
+  }
+
   getSnapshot(): SourceStatistics {
     if (!shallow(this.snapshot, this.values)) this.snapshot = { ...this.values };
     return this.snapshot;

@@ -63,7 +63,8 @@ export class SourceSession {
     const nowMs = performance.now();
     this.lastMessageAtMs = nowMs;
     this.reader.counters.messageCount++;
-    if (processingBudget.isExhausted(nowMs)) {
+    // A broker sends retained metadata only once, and in a burst that ends.
+    if (processingBudget.isExhausted(nowMs) && !message.isRetained) {
       this.reader.counters.values.droppedCount++;
       return;
     }

@@ -60,6 +60,14 @@ it('counts a malformed message and carries on', () => {
   expect(harness.getLiveField('Field 1').dataValue.value).toBe(85);
 });
 
+it('resets the counts on request', () => {
+  harness.publishMessages(Uint8Array.of(0));
+
+  harness.receiver.resetCounts('source-1');
+
+  expect(harness.getStatistics()).toMatchObject({ unreadableCount: 0, lastUnreadableReason: null });
+});
+
 it('counts the messages that the transport dropped', () => {
   harness.transport.reportDroppedMessages(7);
   jest.advanceTimersByTime(100);

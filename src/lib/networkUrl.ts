@@ -12,7 +12,7 @@ export interface NetworkUrl {
   path: string;
 }
 
-export interface NetworkUrlRules {
+interface NetworkUrlRules {
   /** Used when the text has no scheme. */
   defaultScheme: string;
   /** The default port of each accepted scheme. */

@@ -1,5 +1,6 @@
 import type { Platform } from '@/platform/Platform';
 
+import { delegateServices } from './delegateServices';
 import { NotConnectedError } from './errors';
 import type { OpcUaClient, OpcUaServices } from './OpcUaClient';
 import { type ClientTimeouts, DEFAULT_TIMEOUTS } from './session/ClientContext';
@@ -20,6 +21,7 @@ export function createOpcUaClient(
   }
 
   return {
+    ...delegateServices(getServices),
     async getEndpoints(address) {
       try {
         const { endpoints } = await discoverEndpoints(context, address);
@@ -39,16 +41,5 @@ export function createOpcUaClient(
       connection = null;
       await closingConnection?.close();
     },
-
-    browse: async (items) => getServices().browse(items),
-    translateBrowsePaths: async (items) => getServices().translateBrowsePaths(items),
-    read: async (items) => getServices().read(items),
-    write: async (item) => getServices().write(item),
-    call: async (methodCall) => getServices().call(methodCall),
-    readHistory: async (query) => getServices().readHistory(query),
-    subscribeToEvents: async (notifierId, listener) =>
-      getServices().subscribeToEvents(notifierId, listener),
-    acknowledgeCondition: async (action) => getServices().acknowledgeCondition(action),
-    confirmCondition: async (action) => getServices().confirmCondition(action),
   };
 }

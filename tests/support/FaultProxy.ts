@@ -11,7 +11,7 @@ import { waitUntil } from './waitUntil';
 /** The offset of the identifier of the four-byte encoding id that starts an unencrypted body. */
 const ENCODING_ID_OFFSET = 26;
 
-export interface ProxiedFrame {
+interface ProxiedFrame {
   sender: 'client' | 'server';
   /** Counts accepted connections. Each connect opens two: one for discovery, one for the session. */
   connectionIndex: number;

@@ -1,4 +1,5 @@
 import {
+  type ApplicationCredentials,
   type ConnectOptions,
   type MessageMode,
   needsApplicationCredentials,
@@ -28,6 +29,13 @@ export const SECURITY_PAIRS = SECURITY_POLICIES.flatMap(
 export const SIGNED = { securityPolicy: 'Basic256Sha256', messageMode: 'Sign' } as const;
 export const ENCRYPTED = { ...SIGNED, messageMode: 'SignAndEncrypt' } as const;
 
+let clientCredentials: ApplicationCredentials | undefined;
+
+function getClientCredentials(): ApplicationCredentials {
+  clientCredentials ??= createTestCredentials({ commonName: 'Test client' });
+  return clientCredentials;
+}
+
 /** The app's client on Node's sockets and cryptography. */
 export function createTestClient(timeouts?: Partial<ClientTimeouts>): OpcUaClient {
   return createOpcUaClient({ tcp: nodeTcp, crypto: nodeCrypto }, timeouts);
@@ -45,7 +53,7 @@ export function createConnectOptions(
     securityPolicy,
     messageMode: 'None',
     applicationCredentials: needsApplicationCredentials(securityPolicy, userIdentity.authType)
-      ? createTestCredentials({ commonName: 'Test client' })
+      ? getClientCredentials()
       : null,
     userIdentity,
     allowUnencryptedPassword: false,

@@ -5,13 +5,7 @@ import type { ServiceCodec } from '../encoding/ServiceCodec';
 import { ChannelError, NotConnectedError } from '../errors';
 import { TimestampsToReturn } from '../generated/enumerations';
 import { NodeIds } from '../generated/NodeIds';
-import {
-  BrowseService,
-  CallService,
-  HistoryReadService,
-  ReadService,
-  WriteService,
-} from '../generated/services';
+import { ReadService } from '../generated/services';
 import type { ReadRequest } from '../generated/types';
 import { createReadValueId } from '../services/read';
 import type { OperationLimits, RequestSender } from '../services/RequestSender';
@@ -19,12 +13,7 @@ import { AttributeId } from '../serviceTypes';
 import type { SecureChannel } from '../transport/SecureChannel';
 
 /** Read is not among them: on a dead link, a poll is always pending. */
-const SLOW_SERVICES: readonly unknown[] = [
-  CallService,
-  WriteService,
-  HistoryReadService,
-  BrowseService,
-];
+const SLOW_SERVICE_NAMES = ['Call', 'Write', 'HistoryRead', 'Browse', 'BrowseNext'];
 
 const PROBE_REQUEST: ReadRequest = {
   maxAge: 0,
@@ -80,7 +69,7 @@ export class SessionRequestSender implements RequestSender {
       throw new NotConnectedError(`${service.name} requires an active session`);
     }
     const response = this.options.session.sendRequest(service, request, timeoutMs);
-    if (SLOW_SERVICES.includes(service)) this.keepAlive.allowSlowResponse(response);
+    if (SLOW_SERVICE_NAMES.includes(service.name)) this.keepAlive.allowSlowResponse(response);
     try {
       return await response;
     } catch (error) {

@@ -55,7 +55,8 @@ export class ChunkCodec {
     const maxBodySize =
       getMaxPayloadSize(cipher, maxChunkSize - finalHeader.length) - SEQUENCE_HEADER_SIZE;
     const sizeLimit = maxBodySize > 0 ? Math.min(maxMessageSize, maxBodySize * maxChunkCount) : 0;
-    if (message.length > sizeLimit) {
+    // Closing must succeed whatever limit the server has stated.
+    if (message.length > sizeLimit && messageType !== 'CLO') {
       throw new ServiceError(
         StatusCodes.BadRequestTooLarge,
         `messageSize ${message.length} exceeds maxMessageSize ${sizeLimit}`,

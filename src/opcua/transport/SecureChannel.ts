@@ -18,10 +18,13 @@ import type { ResponseHeader } from '../generated/types';
 import { NULL_NODE_ID } from '../nodeId';
 import type { ChannelSecurity } from '../security/ChannelSecurity';
 
-export interface ChannelOptions {
+/** Longer than a slow call that blocks the server. The keep-alive detects a dead link sooner. */
+const RENEWAL_TIMEOUT_MS = 30_000;
+
+interface ChannelOptions {
   tcp: TcpProvider;
   networkInterface: NetworkInterface | null;
-  /** Applies separately to the TCP handshake, to Hello and to each OpenSecureChannel. */
+  /** Applies separately to the TCP handshake, to Hello and to the first OpenSecureChannel. */
   timeoutMs: number;
   /** Closes the channel in any state. */
   signal?: AbortSignal;
@@ -76,7 +79,7 @@ export class SecureChannel {
 
   /** Obtains the first security token. Call it after `connect`. */
   async open(): Promise<void> {
-    await this.requestToken(SecurityTokenRequestType.Issue);
+    await this.requestToken(SecurityTokenRequestType.Issue, this.options.timeoutMs);
   }
 
   /** Lowers the limit from the Acknowledge. A `maxMessageSize` of 0 states no limit. */
@@ -131,8 +134,7 @@ export class SecureChannel {
     return requestId;
   }
 
-  private async requestToken(requestType: number): Promise<void> {
-    const { timeoutMs } = this.options;
+  private async requestToken(requestType: number, timeoutMs: number): Promise<void> {
     const service = OpenSecureChannelService;
     const clientNonce = this.security.createNonce();
     const request = {
@@ -153,7 +155,9 @@ export class SecureChannel {
   }
 
   private renewToken(): void {
-    this.requestToken(SecurityTokenRequestType.Renew).catch((error: Error) => this.close(error));
+    this.requestToken(SecurityTokenRequestType.Renew, RENEWAL_TIMEOUT_MS).catch((error: Error) =>
+      this.close(error),
+    );
   }
 
   private handleClose(error: Error): void {

@@ -5,6 +5,7 @@ import { MAX_MESSAGE_SIZE } from '@/opcua/transport/connectionProtocol';
 import {
   connectClient,
   enableFakeTimeouts,
+  getConnectFailure,
   startScriptedServer,
 } from '../../support/clientFixtures';
 import { createDataValue } from '../../support/scriptedServer/ScriptedServer';
@@ -93,6 +94,17 @@ it.each<[string, Partial<ServerScript>]>([
     statusCode: StatusCodes.BadRequestTooLarge,
   });
   expect((await readValue(client)).statusCode).toBe(StatusCodes.Good);
+});
+
+it('closes the channel of a server whose size limit admits no request', async () => {
+  const server = await startScriptedServer({
+    handlers: { CreateSession: (exchange) => exchange.sendResponse({ maxRequestMessageSize: 1 }) },
+  });
+
+  const { statusCode } = await getConnectFailure(server);
+
+  expect(statusCode).toBe(StatusCodes.BadRequestTooLarge);
+  await waitUntil(() => server.channels[1].socket.destroyed);
 });
 
 it('fails only the request whose response is aborted', async () => {

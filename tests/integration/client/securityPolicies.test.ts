@@ -21,6 +21,7 @@ import { type Simulator, startSimulator } from '../../support/startSimulator';
 import { createTestClient, ENCRYPTED, readValue, SECURITY_PAIRS } from '../../support/testClient';
 
 const TOKEN_LIFETIME_MS = 60_000;
+const LARGE_KEY_CREDENTIALS = createTestCredentials({ commonName: 'Test client', keySize: 4096 });
 const PASSWORD_IDENTITY = { authType: 'username', ...TEST_LOGIN } as const;
 const USER_IDENTITIES: UserIdentity[] = [
   { authType: 'anonymous' },
@@ -47,11 +48,8 @@ describe.each(SECURITY_PAIRS)('$securityPolicy with mode $messageMode', (securit
   });
 
   it('reads with a 4096-bit client key', async () => {
-    const applicationCredentials = createTestCredentials({
-      commonName: 'Test client',
-      keySize: 4096,
-    });
-    const { client } = await connectClient(simulator, { ...security, applicationCredentials });
+    const options = { ...security, applicationCredentials: LARGE_KEY_CREDENTIALS };
+    const { client } = await connectClient(simulator, options);
 
     expect((await readValue(client)).statusCode).toBe(StatusCodes.Good);
   });

@@ -18,8 +18,9 @@ beforeAll(async () => {
 afterAll(() => simulator.stop());
 
 describe.each([2048, 4096] as const)('a 4096-bit server and a %i-bit client', (keySize) => {
+  const applicationCredentials = createTestCredentials({ commonName: 'Test client', keySize });
+
   it.each(ENCRYPTED_PAIRS)('communicate with $securityPolicy', async (security) => {
-    const applicationCredentials = createTestCredentials({ commonName: 'Test client', keySize });
     const options = { ...security, applicationCredentials, userIdentity };
 
     const { client } = await connectClient(simulator, options);

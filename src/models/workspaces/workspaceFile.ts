@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { UserError } from '@/lib/UserError';
+import { idSchema } from '@/models/records/common';
 import {
   WORKSPACE_SCHEMA_VERSION,
   type WorkspaceDocument,
@@ -16,7 +17,11 @@ const FORMAT_NAME = 'panelprobe-workspace';
 /** Leaves room for the indentation of a workspace that has the maximum stored size. */
 export const MAX_WORKSPACE_FILE_BYTE_LENGTH = 8_000_000;
 
-const workspaceFileSchema = workspaceDocumentSchema.extend({ format: z.literal(FORMAT_NAME) });
+const workspaceFileSchema = workspaceDocumentSchema.extend({
+  format: z.literal(FORMAT_NAME),
+  /** The sources that have security keys, and so must not accept unsigned messages after import. */
+  securedSourceIds: z.array(idSchema),
+});
 
 /** Removes what is valid only on the device that stored it: secret references and consent. */
 function removeDeviceState(document: WorkspaceDocument): WorkspaceDocument {
@@ -30,7 +35,11 @@ function removeDeviceState(document: WorkspaceDocument): WorkspaceDocument {
 }
 
 export function formatWorkspaceFile(document: WorkspaceDocument): string {
-  return `${JSON.stringify({ format: FORMAT_NAME, ...removeDeviceState(document) }, null, 2)}\n`;
+  const securedSourceIds = document.sources
+    .filter((source) => source.securityKeysRef !== undefined)
+    .map((source) => source.id);
+  const file = { format: FORMAT_NAME, ...removeDeviceState(document), securedSourceIds };
+  return `${JSON.stringify(file, null, 2)}\n`;
 }
 
 function getFaultMessage(fault: JsonFault): string {
@@ -48,7 +57,7 @@ function getFaultMessage(fault: JsonFault): string {
  * Returns the workspace in `text`, with every server and source waiting for the user to connect it.
  * Throws a `UserError` that names the cause for any other input.
  */
-export function parseWorkspaceFile(text: string): WorkspaceDocument {
+export function parseWorkspaceFile(text: string, createId: () => string): WorkspaceDocument {
   if (!text.includes(FORMAT_NAME)) {
     throw new UserError(
       text.trim() === ''
@@ -68,6 +77,11 @@ export function parseWorkspaceFile(text: string): WorkspaceDocument {
   return {
     ...document,
     servers: document.servers.map((server) => ({ ...server, requiresManualConnect: true })),
-    sources: document.sources.map((source) => ({ ...source, requiresManualConnect: true })),
+    sources: document.sources.map((source) => ({
+      ...source,
+      requiresManualConnect: true,
+      // A reference without a secret makes the source ask for its keys.
+      securityKeysRef: result.value.securedSourceIds.includes(source.id) ? createId() : undefined,
+    })),
   };
 }

@@ -75,9 +75,14 @@ function decodeFileText(bytes: Uint8Array): string {
  * rejects with a `UserError`, having changed nothing, when the file is refused.
  */
 export async function importWorkspace(context: Context): Promise<WorkspaceDocument | null> {
+  const { crypto, files } = context.platform;
   try {
-    const file = await context.platform.files.pickFile(MAX_WORKSPACE_FILE_BYTE_LENGTH);
-    return file && addWorkspaceCopy(context, parseWorkspaceFile(decodeFileText(file.bytes)));
+    const file = await files.pickFile(MAX_WORKSPACE_FILE_BYTE_LENGTH);
+    if (!file) {
+      return null;
+    }
+    const document = parseWorkspaceFile(decodeFileText(file.bytes), () => crypto.createUuid());
+    return addWorkspaceCopy(context, document);
   } catch (error) {
     if (error instanceof FileSizeError) {
       const limitMb = MAX_WORKSPACE_FILE_BYTE_LENGTH / 1e6;

@@ -16,7 +16,10 @@ const utf8Decoder = new TextDecoder('utf-8', { ignoreBOM: true });
 
 /**
  * Reads the primitive types of OPC 10000-6 §5.2.2, and throws a `DecodingError` instead of reading
- * past the end. A returned `Uint8Array` is a view of `bytes`, not a copy.
+ * past the end, after which the reader is unusable. A returned `Uint8Array` is a view of `bytes`.
+ *
+ * The most frequent reads check the length themselves instead of calling `skipBytes`: an
+ * interpreter does not inline, and those calls would be a tenth of the decoding time.
  */
 export class BinaryReader {
   /** The index of the next byte. */
@@ -39,7 +42,7 @@ export class BinaryReader {
     const startOffset = this.offset;
     const endOffset = startOffset + byteCount;
     if (endOffset > this.byteLength || byteCount < 0) {
-      throw this.createLengthError('byteCount', byteCount);
+      throw this.createLengthError(startOffset, byteCount);
     }
     this.offset = endOffset;
     return startOffset;
@@ -57,11 +60,9 @@ export class BinaryReader {
     return this.view.getInt8(this.skipBytes(1));
   }
 
-  /** The most frequent read. In an interpreter, an index takes half the time of a DataView call. */
   readByte(): number {
-    const value = this.bytes[this.offset];
-    if (value === undefined) throw this.createLengthError('byteCount', 1);
-    this.offset++;
+    const value = this.bytes[this.offset++];
+    if (value === undefined) throw this.createLengthError(this.offset - 1, 1);
     return value;
   }
 
@@ -70,11 +71,15 @@ export class BinaryReader {
   }
 
   readUInt16(): number {
-    return this.view.getUint16(this.skipBytes(2), true);
+    const { offset } = this;
+    if ((this.offset = offset + 2) > this.byteLength) throw this.createLengthError(offset, 2);
+    return this.view.getUint16(offset, true);
   }
 
   readInt32(): number {
-    return this.view.getInt32(this.skipBytes(4), true);
+    const { offset } = this;
+    if ((this.offset = offset + 4) > this.byteLength) throw this.createLengthError(offset, 4);
+    return this.view.getInt32(offset, true);
   }
 
   readUInt32(): number {
@@ -94,7 +99,9 @@ export class BinaryReader {
   }
 
   readDouble(): number {
-    return this.view.getFloat64(this.skipBytes(8), true);
+    const { offset } = this;
+    if ((this.offset = offset + 8) > this.byteLength) throw this.createLengthError(offset, 8);
+    return this.view.getFloat64(offset, true);
   }
 
   /** Replaces invalid UTF-8 with U+FFFD, because PLC strings often hold Latin-1 bytes. */
@@ -116,9 +123,10 @@ export class BinaryReader {
 
   /** Returns `null` for "no time". Exact without BigInt: every intermediate is below 2^53. */
   readOptionalDateTime(): number | null {
-    const offset = this.skipBytes(8);
-    const lowWord = this.view.getUint32(offset, true);
-    const highWord = this.view.getInt32(offset + 4, true);
+    const { offset, view } = this;
+    if ((this.offset = offset + 8) > this.byteLength) throw this.createLengthError(offset, 8);
+    const lowWord = view.getUint32(offset, true);
+    const highWord = view.getInt32(offset + 4, true);
     if (highWord < 0 || (highWord === 0 && lowWord === 0)) return null;
     const ticks = highWord * HIGH_WORD_REMAINDER_TICKS + lowWord;
     const timeMs = MIN_DATE_TIME_MS + highWord * HIGH_WORD_MS + ((ticks / TICKS_PER_MS) | 0);
@@ -141,7 +149,7 @@ export class BinaryReader {
   /** The array grows with the decoded elements, so a false `elementCount` allocates nothing. */
   readElements<Element>(elementCount: number, decodeElement: Decoder<Element>): Element[] {
     if (elementCount > this.byteLength - this.offset) {
-      throw this.createLengthError('elementCount', elementCount);
+      throw this.createLengthError(this.offset, elementCount);
     }
     const elements: Element[] = [];
     for (let index = 0; index < elementCount; index++) elements[index] = decodeElement(this);
@@ -161,9 +169,10 @@ export class BinaryReader {
     return value;
   }
 
-  private createLengthError(parameterName: string, length: number): DecodingError {
+  private createLengthError(offset: number, byteCount: number): DecodingError {
+    const remainingByteCount = this.byteLength - offset;
     return new DecodingError(
-      `${parameterName} ${length} at offset ${this.offset} does not fit remainingByteCount ${this.remainingByteCount}`,
+      `byteCount ${byteCount} at offset ${offset} does not fit remainingByteCount ${remainingByteCount}`,
     );
   }
 }

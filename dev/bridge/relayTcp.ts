@@ -37,7 +37,7 @@ export async function relayTcp(
 }
 
 /** Returns the loopback address that `host` names, without a DNS query. Throws for other hosts. */
-export function resolveLoopbackAddress(host: string): string {
+function resolveLoopbackAddress(host: string): string {
   if (host.toLowerCase() === 'localhost') return '127.0.0.1';
   const address = ipaddr.isValid(host) ? ipaddr.parse(host) : null;
   if (address?.range() !== 'loopback') {

@@ -8,25 +8,22 @@ import {
 
 const FLUSH_TIMEOUT_MS = 1_000;
 
-export type TcpConnectionDetails = Pick<TcpSocket, 'localAddress' | 'peerCertificateDer'>;
+type TcpConnectionDetails = Pick<TcpSocket, 'localAddress' | 'peerCertificateDer'>;
 
 /** A driver may repeat `onClose` and may report events after `destroy()`; those are ignored. */
-export interface TcpDriverListener extends TcpSocketListener {
+interface TcpDriverListener extends TcpSocketListener {
   /** Called once the TCP handshake and, with `tlsMode`, the TLS handshake have completed. */
   onConnect(details: TcpConnectionDetails): void;
 }
 
-export interface TcpDriverSocket {
+interface TcpDriverSocket {
   /** Calls `onFlushed` once the operating system has accepted `bytes`. */
   write(bytes: Uint8Array, onFlushed: () => void): void;
   destroy(): void;
 }
 
 /** Connects with one socket library. It may throw, but never calls `listener` synchronously. */
-export type TcpDriver = (
-  options: TcpConnectOptions,
-  listener: TcpDriverListener,
-) => TcpDriverSocket;
+type TcpDriver = (options: TcpConnectOptions, listener: TcpDriverListener) => TcpDriverSocket;
 
 /** Adds the connect timeout, cancellation and close guarantees of `TcpProvider` to `driver`. */
 export function createTcpProvider(driver: TcpDriver): TcpProvider {

@@ -1,7 +1,52 @@
+import { pressButton } from './support/connections';
 import { expect, test } from './support/fixtures';
+import { seedWorkspace } from './support/pubSub';
+import { getTagRow } from './support/tags';
+import { LineNodeIds } from '../../dev/simulator/model/nodeIds';
+import { createLineTag, createTableWorkspace } from '../support/tagFixtures';
 
 test('opens without sample data', async ({ page }) => {
   await page.goto('/');
 
   await expect(page.getByText('Create your first workspace')).toBeVisible();
+});
+
+test('keeps a sheet at the bottom edge when its input takes focus', async ({ page }) => {
+  await page.goto('/');
+
+  await pressButton(page, 'New workspace');
+  await page.getByRole('textbox', { name: 'Name' }).fill('Line 1');
+
+  const createButton = page.getByRole('button', { name: 'Create', exact: true });
+  await createButton.click({ trial: true });
+  expect((await createButton.boundingBox()).y).toBeGreaterThan(page.viewportSize().height - 100);
+});
+
+test.describe('with a live DateTime tag', () => {
+  const tag = createLineTag(LineNodeIds.lastCleaning);
+
+  test.beforeEach(async ({ page, preview, simulator }) => {
+    const workspace = createTableWorkspace([tag], { endpointUrl: simulator.endpointUrl });
+    await seedWorkspace(preview, workspace, { securityMode: 'development' });
+    await page.goto('/table/table-1');
+    await expect(getTagRow(page, tag.label)).toContainText('Good');
+  });
+
+  test('the date and time input reports local time', async ({ page }) => {
+    await getTagRow(page, tag.label).click();
+
+    await page.getByLabel('Pick date and time').fill('2027-01-09T08:30');
+
+    await expect(page.getByRole('textbox', { name: 'New value', exact: true })).toHaveValue(
+      /^2027-01-09 08:30/,
+    );
+  });
+
+  test('the value is stale only while the app is in the background', async ({ page, preview }) => {
+    await preview.setForeground(false);
+    await expect(getTagRow(page, tag.label)).toContainText('Stale');
+
+    await preview.setForeground(true);
+    await expect(getTagRow(page, tag.label)).toContainText('Good');
+  });
 });

@@ -9,7 +9,7 @@ export interface SystemInterface {
   transport?: NetworkInterfaceType | null;
 }
 
-export interface DatagramBatch {
+interface DatagramBatch {
   datagrams: { payloadBase64: string; senderAddress: string }[];
   /** Datagrams discarded since the previous drain. The queue holds 2,000 datagrams or 4 MiB. */
   droppedCount: number;

@@ -7,6 +7,8 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { WorkspaceSwitcher } from '@/components/workspaces/WorkspaceSwitcher';
+import { useEvents } from '@/hooks/useEvents';
+import { countAlarms } from '@/models/events/eventRecord';
 
 import { HeaderTab } from './HeaderTab';
 import { SettingsButton } from './SettingsButton';
@@ -20,6 +22,7 @@ const TABS = [
 
 /** The header of the tab screens: the workspace switcher, the tabs and Settings. */
 export function WorkspaceHeader({ activeRouteName }: { activeRouteName?: string }): ReactElement {
+  const unackedCount = useEvents((state) => countAlarms(state.retainedConditions).unackedCount);
   return (
     <View className="min-h-14 flex-row items-center justify-between border-b border-border px-1">
       <WorkspaceSwitcher />
@@ -31,6 +34,7 @@ export function WorkspaceHeader({ activeRouteName }: { activeRouteName?: string 
               label={label}
               icon={icon}
               isSelected={routeName === activeRouteName}
+              unackedCount={routeName === 'events' ? unackedCount : 0}
               onPress={() => router.navigate(`/${routeName}`)}
             />
           ))}

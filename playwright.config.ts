@@ -24,6 +24,7 @@ export default defineConfig({
   },
   projects: [
     { name: 'e2e', testDir: 'tests/e2e' },
+    { name: 'rendering', testDir: 'tests/rendering' },
     {
       name: 'screenshots',
       testDir: 'tests/screenshots',

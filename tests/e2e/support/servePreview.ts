@@ -13,8 +13,10 @@ export default async function servePreview(): Promise<(() => Promise<void>) | un
   if (process.env.PREVIEW_URL) return undefined;
 
   const outputDirectory = path.resolve(__dirname, `../../../dev/dist/${process.pid}`);
-  // A development build keeps React's warnings, which fail a test as console errors.
-  runExpoCli(['export', '--dev', '--platform', 'web', '--output-dir', outputDirectory, 'dev']);
+  // A development build keeps React's warnings, which fail a test as console errors. The rendering
+  // benchmark measures a production build.
+  const modeFlags = process.argv.includes('--project=rendering') ? [] : ['--dev'];
+  runExpoCli(['export', ...modeFlags, '--platform', 'web', '--output-dir', outputDirectory, 'dev']);
 
   const server = await context({});
   const { port } = await server.serve({

@@ -64,6 +64,8 @@ export type DataSetMessageType = 'keyFrame' | 'deltaFrame' | 'event' | 'keepAliv
 
 export interface DataSetMessage {
   dataSetWriterId: DataSetWriterId | null;
+  /** JSON only. Identifies the writer when the header has no id. */
+  dataSetWriterName?: string | null;
   messageType: DataSetMessageType;
   isValid: boolean;
   sequenceNumber: number | null;

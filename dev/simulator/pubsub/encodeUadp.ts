@@ -4,12 +4,12 @@ import { encodeNodeId } from '@/opcua/encoding/nodeIdCodec';
 import { encodeVariant } from '@/opcua/encoding/variantCodec';
 
 export const PUBLISHER_ID = 2234;
-export const WRITER_GROUP_ID = 100;
+const WRITER_GROUP_ID = 100;
 
 const MESSAGE_TYPE_FLAGS = { keyFrame: 0, deltaFrame: 1, keepAlive: 3 };
 const NULL_GUID = new Uint8Array(16);
 
-export interface UadpDataSetMessage {
+interface UadpDataSetMessage {
   dataSetWriterId: number;
   messageType?: keyof typeof MESSAGE_TYPE_FLAGS;
   sequenceNumber?: number;

@@ -2,7 +2,7 @@ import { once } from 'node:events';
 import net from 'node:net';
 import tls from 'node:tls';
 
-export interface BrokerOptions {
+interface BrokerOptions {
   host?: string;
   /** Ephemeral by default. */
   port?: number;

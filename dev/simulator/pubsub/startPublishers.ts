@@ -13,7 +13,7 @@ const PUBLISHING_INTERVAL_MS = 100;
 /** UDP has no retained messages, so the metadata is repeated for subscribers that start later. */
 const METADATA_INTERVAL_COUNT = 20;
 
-export interface PublisherOptions {
+interface PublisherOptions {
   /** The address on which the broker listens. */
   host: string;
   mqttPort?: number;

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { nameInputSchema, type Thresholds } from '@/models/records/common';
 import { parseDecimal } from '@/models/values/parseNumber';
 
-export type FieldFormValues = Record<'name' | keyof Thresholds, string>;
+type FieldFormValues = Record<'name' | keyof Thresholds, string>;
 export type FieldSettings = Thresholds & { name: string };
 
 /** Parses a typed number, and an empty text as `undefined`. */

@@ -11,7 +11,6 @@ const storedKeysSchema = z.object({
   encryptingKey: hexBytesSchema,
   keyNonce: hexBytesSchema,
 });
-export type StoredSecurityKeys = z.input<typeof storedKeysSchema>;
 
 export function parseSecurityKeys(secret: string): SecurityKeys {
   return storedKeysSchema.parse(JSON.parse(secret));

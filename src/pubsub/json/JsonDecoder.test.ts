@@ -95,6 +95,12 @@ describe('message forms', () => {
     expect(decodeValuesByName(gzipSync('{"Temp":85}'))).toEqual({ Temp: 85 });
   });
 
+  it('decompresses gzip of several kilobytes', () => {
+    const samples = Array.from({ length: 20_000 }, (_, index) => index);
+
+    expect(decodeValuesByName(gzipSync(JSON.stringify({ samples })))).toEqual({ samples });
+  });
+
   it('skips a byte-order mark', () => {
     expect(decodeValuesByName('\ufeff{"Temp":85}')).toEqual({ Temp: 85 });
   });
@@ -188,6 +194,10 @@ describe('field forms', () => {
     expect(decodeField(json)).toMatchObject({ value: null, statusCode: BadNoCommunication });
   });
 
+  it.each(['Value', 'Array'])('keeps the dimensions of an untyped matrix in %s', (key) => {
+    expect(decodeField({ [key]: [1, 2], Dimensions: [1, 2] }).arrayDimensions).toEqual([1, 2]);
+  });
+
   it('confines a malformed value to its field', () => {
     const [{ fields }] = decodeDataSetMessages({ Temp: { UaType: 11, Value: 'hot' }, Flow: 4 });
 
@@ -203,6 +213,11 @@ describe('unreadable payloads', () => {
     ['a bare number', 'notJson', '85'],
     ['an oversized message', 'tooLarge', oversizedText],
     ['gzip that expands past the limit', 'tooLarge', gzipSync(oversizedText)],
+    [
+      'gzip that understates its size',
+      'tooLarge',
+      gzipSync(oversizedText).fill(0, gzipSync(oversizedText).length - 3),
+    ],
     ['deep nesting', 'tooDeep', `{"A":${'['.repeat(MAX_JSON_DEPTH)}${']'.repeat(MAX_JSON_DEPTH)}}`],
   ])('refuses %s with reason %s', (_title, expectedReason, payload) => {
     expect(() => decodePayload(payload)).toThrow(

@@ -71,18 +71,24 @@ export class JsonDecoder implements MessageDecoder {
     const publisherId = networkPublisherId ?? decodePublisherId(header);
     const group = { publisherId: publisherId ?? origin, writerGroupId: null };
     const dataSetWriterId =
-      decodeOptional(header.DataSetWriterId ?? header.DataSetWriterName, decodeWriterId) ??
+      decodeOptional(header.DataSetWriterId, decodeWriterId) ??
       this.layouts.listWriterIds(group, 1)[position] ??
       null;
+    const dataSetWriterName = decodeOptional(header.DataSetWriterName, decodeString);
     const version = decodeOptional(header.MetaDataVersion, decodeObject);
     const majorVersion = decodeOptional(version?.MajorVersion, decodeInteger);
-    const layout = this.layouts.findLayout(group, dataSetWriterId, majorVersion);
+    const layout = this.layouts.findLayout(
+      group,
+      dataSetWriterId ?? dataSetWriterName,
+      majorVersion,
+    );
     const messageType = DATA_SET_MESSAGE_TYPES.get(header.MessageType) ?? 'keyFrame';
     const payload = messageType === 'keepAlive' ? {} : decodeObject(header.Payload ?? {});
 
     return createNetworkMessage(publisherId, [
       {
         dataSetWriterId,
+        dataSetWriterName,
         messageType,
         isValid: true,
         sequenceNumber: decodeOptional(header.SequenceNumber, decodeInteger),
@@ -153,8 +159,9 @@ function decodeMetadata(json: JsonObject): DataSetMetadata {
   return {
     dataSetWriterId: decodeWriterId(json.DataSetWriterId ?? json.DataSetWriterName),
     name: decodeOptional(Name, decodeString),
-    majorVersion: decodeOptional(version?.MajorVersion, decodeInteger),
-    minorVersion: decodeOptional(version?.MinorVersion, decodeInteger),
+    // The compact encoding omits a member that is 0.
+    majorVersion: version && decodeInteger(version.MajorVersion ?? 0),
+    minorVersion: version && decodeInteger(version.MinorVersion ?? 0),
     fields: toArray(Fields ?? []).map((field) => decodeFieldMetadata(decodeObject(field))),
   };
 }

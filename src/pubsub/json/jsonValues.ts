@@ -25,6 +25,7 @@ const ENVELOPE_KEYS = new Set([
   'Value',
   'Type',
   'Body',
+  'Array',
   'Dimensions',
   'Dimension',
   'Status',
@@ -75,18 +76,19 @@ export function decodeJsonValue(json: unknown, declaredType: BuiltInTypeId | nul
 
 function decodeEnvelope(envelope: JsonObject, declaredType: BuiltInTypeId | null): DataValue {
   const typeIdOrName = envelope.UaType ?? envelope.Type;
-  const body = envelope.Value ?? envelope.Body ?? null;
+  const body = envelope.Value ?? envelope.Body ?? envelope.Array ?? null;
+  const dimensions = envelope.Dimensions ?? envelope.Dimension;
   const statusCode = decodeOptional(envelope.Status ?? envelope.StatusCode, decodeStatusCode) ?? 0;
 
   let dataValue: DataValue;
   if (body === null && (typeIdOrName === undefined || isBadStatus(statusCode))) {
     dataValue = createStatusValue(statusCode);
-  } else if (typeIdOrName === undefined) {
+  } else if (typeIdOrName === undefined && dimensions === undefined) {
     // A 1.04 DataValue nests its Variant.
     dataValue = decodeJsonValue(body, declaredType);
   } else {
-    const dimensions = envelope.Dimensions ?? envelope.Dimension;
-    dataValue = convertVariantField(decodeVariant(body, findBuiltInType(typeIdOrName), dimensions));
+    const type = findBuiltInType(typeIdOrName) ?? declaredType;
+    dataValue = convertVariantField(decodeVariant(body, type, dimensions));
   }
   dataValue.statusCode ||= statusCode;
   dataValue.sourceTimestampMs ??= decodeOptional(envelope.SourceTimestamp, decodeDateTime);

@@ -1,7 +1,7 @@
-import { gunzipSync } from 'fflate';
+import { Gunzip } from 'fflate';
 import { parse as parseLosslessJson } from 'lossless-json';
 
-import { BinaryReader } from '@/opcua/encoding/BinaryReader';
+import { concatBytes } from '@/lib/bytes';
 
 import { MAX_JSON_DEPTH } from '../limits';
 import { checkMessageSize, UnreadableMessageError } from '../UnreadableMessageError';
@@ -9,6 +9,8 @@ import { checkMessageSize, UnreadableMessageError } from '../UnreadableMessageEr
 export type JsonObject = Record<string, unknown>;
 
 export const INTEGER_PATTERN = /^-?\d{1,20}$/;
+
+const GZIP_SLICE_BYTE_LENGTH = 1_024;
 
 const utf8Decoder = new TextDecoder();
 
@@ -31,10 +33,20 @@ export function parseJsonPayload(bytes: Uint8Array): unknown {
   }
 }
 
+/** Inflates in slices, so that a payload is refused as soon as it expands past the size limit. */
 function decompressGzip(bytes: Uint8Array): Uint8Array {
-  // fflate allocates the size that the trailer states (RFC 1952 §2.3.1), and never more.
-  checkMessageSize(new BinaryReader(bytes.subarray(-4)).readUInt32());
-  return gunzipSync(bytes);
+  const parts: Uint8Array[] = [];
+  let byteLength = 0;
+  const gunzip = new Gunzip((part) => {
+    byteLength += part.length;
+    checkMessageSize(byteLength);
+    parts.push(part);
+  });
+  for (let offset = 0; offset < bytes.length; offset += GZIP_SLICE_BYTE_LENGTH) {
+    const endOffset = offset + GZIP_SLICE_BYTE_LENGTH;
+    gunzip.push(bytes.subarray(offset, endOffset), endOffset >= bytes.length);
+  }
+  return concatBytes(parts);
 }
 
 function parseNumber(text: string): number | bigint {

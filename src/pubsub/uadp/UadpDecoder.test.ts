@@ -56,6 +56,18 @@ describe('RawData', () => {
     expect(values).toEqual([[[5], 7]]);
   });
 
+  it.each([
+    ['with', '02000000'],
+    ['without', ''],
+  ])('decodes a matrix %s the count of its dimensions', (_title, countHex) => {
+    const fieldLayout = { 1: [{ name: 'Grid', builtInType: 'Byte', arrayDimensions: [2, 3] }] };
+    const body = ['03' /* flags */, countHex, '02000000 03000000' /* dimensions */, '010203040506'];
+
+    expect(decodeValues(WRITER_1_HEADER + body.join(''), { fieldLayout })).toEqual([
+      [[1, 2, 3, 4, 5, 6]],
+    ]);
+  });
+
   it('decodes a delta frame by the types of its field indexes', () => {
     const layout = [{ name: 'Temp', builtInType: 'Double' }, countField];
     const body = ['83 01' /* flags */, '0100' /* FieldCount */, '0100' /* FieldIndex */, '07'];

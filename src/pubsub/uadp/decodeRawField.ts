@@ -1,5 +1,6 @@
 import { BuiltInType, type DataValue, type ScalarValue, type Variant } from '@/opcua/builtInTypes';
 import type { BinaryReader } from '@/opcua/encoding/BinaryReader';
+import { DecodingError } from '@/opcua/encoding/DecodingError';
 import { decodeMatrix, decodeVariant, getScalarDecoder } from '@/opcua/encoding/variantCodec';
 
 import { convertVariantField } from '../fieldValues';
@@ -40,13 +41,42 @@ function decodePaddedArray(reader: BinaryReader, field: FieldLayout): Variant {
   const { elements, arrayDimensions } =
     field.valueRank === 1
       ? { elements: reader.readArray(decodeElement), arrayDimensions: undefined }
-      : decodeMatrix(reader, decodeElement);
+      : decodeRawMatrix(reader, field.arrayDimensions, decodeElement);
 
   const isPadded = field.arrayDimensions.length > 0 && !field.arrayDimensions.includes(0);
   if (isPadded) {
     // Zero bytes are a valid encoding of every type, so the padding is skipped by decoding it.
-    const maxElementCount = field.arrayDimensions.reduce((product, length) => product * length);
+    const maxElementCount = multiplyLengths(field.arrayDimensions);
     reader.readElements(maxElementCount - elements.length, decodeElement);
   }
   return { builtInType: field.builtInType, value: elements, arrayDimensions };
+}
+
+/** open62541 writes the declared dimensions without the count that the standard puts before them. */
+function decodeRawMatrix(
+  reader: BinaryReader,
+  maxDimensions: number[],
+  decodeElement: () => ScalarValue,
+): { elements: ScalarValue[]; arrayDimensions: number[] } {
+  const startOffset = reader.offset;
+  const isStandard =
+    maxDimensions.length === 0 ||
+    (reader.readInt32() === maxDimensions.length &&
+      maxDimensions.every((maxLength) => isWithinLength(reader.readInt32(), maxLength)));
+  reader.offset = startOffset;
+  if (isStandard) return decodeMatrix(reader, decodeElement);
+
+  if (!maxDimensions.every((length) => reader.readInt32() === length)) {
+    throw new DecodingError(`matrix at offset ${startOffset} does not fit ${maxDimensions}`);
+  }
+  const elements = reader.readElements(multiplyLengths(maxDimensions), decodeElement);
+  return { elements, arrayDimensions: maxDimensions };
+}
+
+function isWithinLength(length: number, maxLength: number): boolean {
+  return maxLength === 0 || (length > 0 && length <= maxLength);
+}
+
+function multiplyLengths(lengths: number[]): number {
+  return lengths.reduce((product, length) => product * length);
 }

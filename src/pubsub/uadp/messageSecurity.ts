@@ -28,7 +28,7 @@ export interface MessageSecurity {
   keys: SecurityKeys | null;
 }
 
-export interface SecurityHeader {
+interface SecurityHeader {
   flags: number;
   messageNonce: Uint8Array;
   footerSize: number;

@@ -38,6 +38,7 @@ export class DataSetReader {
 
   private readonly sequenceTracker: SequenceTracker;
   private readonly monitorsByPayloadKey = new Map<PayloadKey | null, FieldMonitor>();
+  private hasReceivedValues = false;
   /** Whether every message since the last key frame has arrived. */
   private isComplete = false;
   private keyFrameAtMs = Infinity;
@@ -53,6 +54,7 @@ export class DataSetReader {
 
   handleMessage(message: DataSetMessage, nowMs: number): void {
     if (!this.trackSequence(message, nowMs)) return;
+    this.hasReceivedValues = true;
     this.applyConfiguration(message);
 
     const statusCode = getSharedStatus(message);
@@ -67,8 +69,7 @@ export class DataSetReader {
 
   /** Retained data has an unknown age, so it raises no alarm and replaces no received value. */
   handleRetainedMessage(message: DataSetMessage): void {
-    const hasReceivedValue = [...this.fields.values()].some((field) => field.receivedAtMs !== null);
-    if (hasReceivedValue) return;
+    if (this.hasReceivedValues) return;
     this.applyConfiguration(message);
     const statusCode = getSharedStatus(message);
     message.fields.forEach((dataSetField) => this.storeValue(dataSetField, statusCode));

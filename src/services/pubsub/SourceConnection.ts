@@ -15,7 +15,7 @@ import type { PubSubContext } from './PubSubContext';
 import { getSourceFailure, isRetryable, SourceError } from './SourceError';
 import { loadSecurityKeys } from './sourceSecrets';
 
-export interface SourceConnectionListener extends Omit<ReceiveListener, 'onError'> {
+interface SourceConnectionListener extends Omit<ReceiveListener, 'onError'> {
   /** Called before the first message of each connection. */
   onKeysLoaded(keys: SecurityKeys | null): void;
   onStatusChanged(): void;

@@ -141,7 +141,9 @@ export class SourceReader implements DataSetReaderHost {
     networkMessage.dataSetMessages.forEach((message, position) => {
       if (!message.isValid) return;
       const dataSetWriterId =
-        message.dataSetWriterId ?? this.getPositionalWriterId(networkMessageNumber, position);
+        message.dataSetWriterId ??
+        message.dataSetWriterName ??
+        this.getPositionalWriterId(networkMessageNumber, position);
       const reader = this.findReader({
         sourceId: this.source.id,
         publisherId,

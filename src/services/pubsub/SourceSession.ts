@@ -11,7 +11,7 @@ import { SourceReader, type SourceReaderContext } from './SourceReader';
 
 const RECEIVING_STATUS: SourceStatus = { ...STOPPED_STATUS, state: 'receiving' };
 
-export interface SourceSessionContext extends PubSubContext, SourceReaderContext {
+interface SourceSessionContext extends PubSubContext, SourceReaderContext {
   processingBudget: ProcessingBudget;
   onStatusChanged(): void;
 }

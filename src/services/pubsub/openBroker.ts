@@ -10,7 +10,7 @@ import type { PubSubContext } from './PubSubContext';
 import { SourceError } from './SourceError';
 import { loadBrokerPassword } from './sourceSecrets';
 
-export interface OpenAttempt {
+interface OpenAttempt {
   networkInterface: NetworkInterface | null;
   listener: ReceiveListener;
   signal: AbortSignal;

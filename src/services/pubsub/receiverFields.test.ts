@@ -173,6 +173,15 @@ describe('JSON fields', () => {
     ]);
   });
 
+  it('keeps apart writers without an id by their names', () => {
+    harness.publishMessages(
+      { DataSetWriterName: 'Oven1', Payload: { Temp: 1 } },
+      { DataSetWriterName: 'Oven2', Payload: { Temp: 2 } },
+    );
+
+    expect(harness.getWriters()).toHaveLength(2);
+  });
+
   it('types a bare value by retained metadata', () => {
     publishTotalMetadata();
 

@@ -5,10 +5,9 @@ import { View } from 'react-native';
 
 import { Badge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
+import { EndpointSummary } from '@/components/ui/EndpointSummary';
 import { HapticPressable } from '@/components/ui/HapticPressable';
-import { StatusDot } from '@/components/ui/StatusDot';
 import { Text } from '@/components/ui/Text';
-import { TONE_COLORS } from '@/components/ui/tone';
 import { usePubSubState, useSourceStatistics, useSourceStatus } from '@/hooks/usePubSub';
 import { useWorkspace } from '@/hooks/useWorkspace';
 import { formatCount } from '@/lib/formatCount';
@@ -55,22 +54,12 @@ export function SourceCard({ source }: { source: PubSubSource }): ReactElement {
         className="active:bg-surface-muted"
         onPress={() => router.navigate(`/source/${source.id}`)}
       >
-        <View className="flex-row items-center gap-2.5 py-3.5 pr-13 pl-4">
-          <StatusDot tone={tone} />
-          <View className="flex-1">
-            <View className="flex-row flex-wrap items-baseline gap-x-2">
-              <Text variant="subheading" numberOfLines={2} className="max-w-full">
-                {source.name}
-              </Text>
-              <Text variant="secondary" color={TONE_COLORS[tone]}>
-                {label}
-              </Text>
-            </View>
-            <Text variant="caption" font="mono" color="foreground-muted" numberOfLines={1}>
-              {formatSourceAddress(source)}
-            </Text>
-          </View>
-        </View>
+        <EndpointSummary
+          name={source.name}
+          address={formatSourceAddress(source)}
+          tone={tone}
+          status={label}
+        />
         <View className="flex-row flex-wrap items-center justify-between gap-2 border-t border-border px-4 py-2.5">
           <SourceBadges source={source} />
           <SourceActivity sourceId={source.id} />

@@ -1,0 +1,46 @@
+import { expect, test } from './support/fixtures';
+import { seedWorkspace } from './support/pubSub';
+import { startPublishers } from '../../dev/simulator/pubsub/startPublishers';
+import { findFreeUdpPort } from '../support/socketFixtures';
+
+let publishers;
+let udpPort;
+
+test.beforeEach(async ({ page, preview }) => {
+  udpPort = await findFreeUdpPort();
+  publishers = await startPublishers({ host: '127.0.0.1', mqttPort: 0, udpPort });
+  await seedWorkspace(preview, {});
+  await page.goto('/sources');
+  await page.getByRole('button', { name: 'Add source' }).click();
+  await page.getByRole('textbox', { name: 'Name' }).fill('Pasteurizer');
+});
+
+test.afterEach(() => publishers.stop());
+
+test('builds a dashboard from the fields of a new UDP source', async ({ page }) => {
+  await page.getByRole('textbox', { name: 'Port' }).fill(String(udpPort));
+  await page.getByRole('button', { name: 'Save and start' }).click();
+  await expect(page.getByRole('button', { name: /Pressure/ })).toBeVisible();
+
+  await page.getByRole('button', { name: 'New dashboard' }).click();
+  await page.getByRole('button', { name: 'Select all' }).click();
+  await page.getByRole('button', { name: 'Build dashboard' }).click();
+
+  await expect(page).toHaveURL(/\/dashboard\//);
+  await expect(page.getByText('Pressure').filter({ visible: true })).toBeVisible();
+});
+
+test('receives JSON from a new MQTT source, also after a reload', async ({ page }) => {
+  await page.getByRole('radio', { name: 'MQTT' }).click();
+  await page.getByRole('radio', { name: 'JSON' }).click();
+  await page
+    .getByRole('textbox', { name: 'Broker URL' })
+    .fill(`127.0.0.1:${publishers.broker.port}`);
+  await page.getByRole('textbox', { name: 'Topic' }).fill('opcua/json/data/#');
+  await page.getByRole('button', { name: 'Save and start' }).click();
+  await expect(page.getByRole('button', { name: /Agitator/ })).toContainText('Int32');
+
+  await page.reload();
+
+  await expect(page.getByRole('button', { name: /Agitator/ })).toContainText('Int32');
+});

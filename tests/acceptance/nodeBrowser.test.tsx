@@ -68,6 +68,16 @@ it('copies the NodeId', async () => {
   expect(platform.device.copiedTexts).toEqual([LineNodeIds.headHeight]);
 });
 
+it('opens the form of a method without calling it', async () => {
+  const { opcUaServer } = await renderTable([], { url: BROWSER_URL });
+  await goToNode(LineNodeIds.testNozzle);
+
+  await pressControl('Open method');
+
+  expect(screen.getByLabelText('Nozzle')).toBeVisible();
+  expect(opcUaServer.requests.call).toEqual([]);
+});
+
 it('creates a table for all variables of an object', async () => {
   await renderCapper();
   await pressControl('Details of Capper');

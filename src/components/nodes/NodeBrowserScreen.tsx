@@ -56,7 +56,9 @@ export function NodeBrowserScreen({ serverId, targetTable }: NodeBrowserScreenPr
   }
 
   async function showLocatedNode(node: BrowsedNode, nodeSession: ServerSession): Promise<void> {
-    setSheet((current) => current && { kind: 'details', session: nodeSession, node });
+    setSheet((current) =>
+      current?.kind === 'goToNode' ? { kind: 'details', session: nodeSession, node } : current,
+    );
     setFilterText(null);
     await tree.expandAncestors(node);
     setHighlightedNode(node);

@@ -1,5 +1,6 @@
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import RefreshCwOff from 'lucide-react-native/icons/refresh-cw-off';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
@@ -22,6 +23,7 @@ interface RefreshBarProps {
   onChangeCyclic(isCyclic: boolean): void;
 }
 
+/** Also shows a failed or overdue read: a banner that comes and goes would move rows under a finger. */
 export function RefreshBar({
   source: { poller, isCyclic },
   pollMs,
@@ -31,9 +33,14 @@ export function RefreshBar({
   onChangeCyclic,
 }: RefreshBarProps): ReactElement {
   const readTimeMs = useStore(poller.store, (state) => (isCyclic ? null : state.lastReadTimeMs));
+  const errorMessage = useStore(poller.store, (state) => state.errorMessage);
   return (
     <View className="min-h-12 flex-row items-center gap-2.5 border-b border-border bg-card px-4">
-      <Icon icon={isCyclic ? RefreshCw : RefreshCwOff} size={16} />
+      {errorMessage === null ? (
+        <Icon icon={isCyclic ? RefreshCw : RefreshCwOff} size={16} />
+      ) : (
+        <Icon icon={TriangleAlert} color="warning" size={16} />
+      )}
       <View className="flex-1 py-1">
         <Text font="medium" className="text-[14px] leading-[20px]">
           Auto-refresh{' '}
@@ -41,7 +48,12 @@ export function RefreshBar({
             {isCyclic ? `every ${formatInterval(pollMs)}` : 'off'}
           </Text>
         </Text>
-        {readTimeMs !== null && (
+        {errorMessage !== null && (
+          <Text aria-live="polite" variant="caption" font="medium" color="warning">
+            {errorMessage}
+          </Text>
+        )}
+        {errorMessage === null && readTimeMs !== null && (
           <Text variant="caption" color="foreground-muted">
             Read at {formatTime(readTimeMs)}
           </Text>

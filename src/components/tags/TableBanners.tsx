@@ -1,4 +1,3 @@
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import Unlink from 'lucide-react-native/icons/unlink';
 import { type ReactElement, useState } from 'react';
 import { useStore } from 'zustand';
@@ -31,11 +30,10 @@ function countRenumberedTags({ readings }: TagValueState): number {
   return tagCount;
 }
 
-/** Says why the values of a table are stale or absent. */
+/** Reports a missing connection, or tags whose NodeId has changed. */
 export function TableBanners({ server, tags, poller }: TableBannersProps): ReactElement {
   const session = useServerSession(server.id);
   const relinkTags = useRelinkTags();
-  const errorMessage = useStore(poller.store, (state) => state.errorMessage);
   const renumberedCount = useStore(poller.store, countRenumberedTags);
   const [isConfirming, setIsConfirming] = useState(false);
   const tagCountText = formatCount(renumberedCount, 'tag');
@@ -43,9 +41,6 @@ export function TableBanners({ server, tags, poller }: TableBannersProps): React
   if (!session) return <ConnectionBanner serverId={server.id} />;
   return (
     <>
-      {errorMessage !== null && (
-        <Banner tone="warning" icon={TriangleAlert} message={errorMessage} />
-      )}
       {renumberedCount > 0 && (
         <Banner
           tone="danger"

@@ -7,19 +7,19 @@ import { Text } from '@/components/ui/Text';
 import { ValueStatus } from '@/components/values/ValueStatus';
 import { hasWriteAccess } from '@/models/nodes/variableDetails';
 import type { Tag } from '@/models/records/monitoring';
-import type { TagReading } from '@/models/tags/tagReading';
+import type { TagLink } from '@/models/tags/tagReading';
 import { summarizeDataValue } from '@/models/values/formatValue';
+import { BuiltInType } from '@/opcua/builtInTypes';
 
 import { TagValueCell } from './TagValueCell';
 import { UNRESOLVED_TEXTS } from './unresolvedTexts';
 import { type TableSource, useTagReading } from './useTagReading';
 
-function TagStatus({ reading }: { reading: TagReading | undefined }): ReactElement {
-  if (reading?.dataValue) return <ValueStatus dataValue={reading.dataValue} />;
-  if (reading && reading.link.state !== 'resolved') {
+function MissingValueStatus({ linkState }: { linkState?: TagLink['state'] }): ReactElement {
+  if (linkState === 'conflict' || linkState === 'missing') {
     return (
       <Text variant="caption" color="danger">
-        {UNRESOLVED_TEXTS[reading.link.state].title} · tap to re-link
+        {UNRESOLVED_TEXTS[linkState].title} · tap to re-link
       </Text>
     );
   }
@@ -36,7 +36,12 @@ export function TagRowContent({ tag, source }: { tag: Tag; source: TableSource }
   const details = reading?.link.state === 'resolved' ? reading.link.details : null;
   const dataValue = reading?.dataValue ?? null;
   const isWritable = reading ? details !== null && hasWriteAccess(details) : tag.writable;
-  const captionParts = [dataValue && staleLabel, details ? details.unit : tag.unit];
+  const isStructure = dataValue?.builtInType === BuiltInType.ExtensionObject;
+  const captionParts = [
+    dataValue && staleLabel,
+    isStructure && details?.dataType.name,
+    details ? details.unit : tag.unit,
+  ];
 
   return (
     <>
@@ -51,7 +56,11 @@ export function TagRowContent({ tag, source }: { tag: Tag; source: TableSource }
             </View>
           )}
         </View>
-        <TagStatus reading={reading} />
+        {dataValue ? (
+          <ValueStatus dataValue={dataValue} />
+        ) : (
+          <MissingValueStatus linkState={reading?.link.state} />
+        )}
       </View>
       <TagValueCell
         text={summarizeDataValue(dataValue, details?.dataType.enumValues)}

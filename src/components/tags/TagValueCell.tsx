@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
+import { tv } from 'tailwind-variants';
 
 import { Sparkline } from '@/components/ui/Sparkline';
 import { Text } from '@/components/ui/Text';
@@ -10,6 +11,11 @@ const MAX_LARGE_TEXT_LENGTH = 10;
 const MAX_INLINE_TREND_TEXT_LENGTH = 7;
 const MIN_INLINE_TREND_WINDOW_WIDTH = 360;
 const TREND_WIDTH_RATIO = 0.14;
+
+const valueStyles = tv({
+  base: 'max-w-full text-right',
+  variants: { isLong: { true: 'text-[14px] leading-[20px]' } },
+});
 
 interface TagValueCellProps {
   text: string;
@@ -35,16 +41,12 @@ export function TagValueCell({ text, caption, trend, isLive }: TagValueCellProps
   return (
     <>
       {isTrendInline && sparkline}
-      <View className="max-w-[60%] min-w-16 items-end">
+      <View className="max-w-[55%] min-w-19 items-end">
         <Text
           variant="value"
           color={isLive && text !== NO_VALUE_TEXT ? 'foreground' : 'stale'}
           numberOfLines={2}
-          className={
-            text.length > MAX_LARGE_TEXT_LENGTH
-              ? 'max-w-full text-right text-[14px] leading-[20px]'
-              : 'max-w-full text-right'
-          }
+          className={valueStyles({ isLong: text.length > MAX_LARGE_TEXT_LENGTH })}
         >
           {text}
         </Text>

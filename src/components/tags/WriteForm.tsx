@@ -103,6 +103,7 @@ export function WriteForm({
           valueType={target.valueType}
           text={input.valueText}
           unit={target.link.details.unit ?? undefined}
+          hint={isFinished ? 'To write again, enter the value again' : undefined}
           error={evaluation.valueError}
           autoFocus={!target.isArray}
           isLarge
@@ -115,11 +116,10 @@ export function WriteForm({
           request={writeState.request}
           outcome={writeState.outcome}
           onRewriteArray={() => void writer.rewriteArray().then(handleOutcome)}
-          onReset={() => writer.reset()}
         />
       )}
       <SheetActions
-        label={evaluation.confirmLabel}
+        label={isPending ? 'Writing…' : evaluation.confirmLabel}
         cancelLabel={isFinished ? 'Done' : 'Cancel'}
         isLoading={isPending}
         isDisabled={isFinished || evaluation.change === null || !currentTarget.isWritable}

@@ -11,29 +11,16 @@ interface WriteOutcomeNoticeProps {
   request: WriteRequest;
   outcome: WriteOutcome;
   onRewriteArray(): void;
-  /** Enables the confirm button again. It sends nothing. */
-  onReset(): void;
 }
 
 export function WriteOutcomeNotice({
   request,
   outcome,
   onRewriteArray,
-  onReset,
 }: WriteOutcomeNoticeProps): ReactElement {
   const [isConfirmingRewrite, setIsConfirmingRewrite] = useState(false);
-  const isRepeatable = ['refused', 'unknown', 'notSent'].includes(outcome.kind);
   return (
     <Notice {...describeWriteOutcome(request, outcome)}>
-      {isRepeatable && (
-        <Button
-          label="Start a new write"
-          variant="outline"
-          size="small"
-          className="bg-card"
-          onPress={onReset}
-        />
-      )}
       {outcome.kind === 'elementRefused' && (
         <Button
           label="Rewrite the whole array…"

@@ -3,15 +3,23 @@ import { describeRequestError } from '@/models/describeRequestError';
 import { type BrowsedNode, createBrowsedNode } from '@/models/nodes/BrowsedNode';
 import { type Branch, getBranchKey } from '@/models/nodes/treeRows';
 import { NodeIds } from '@/opcua/generated/NodeIds';
+import { getNamespaceIndex } from '@/opcua/nodeId';
 import type { BrowseOutcome } from '@/opcua/serviceTypes';
 import { getStatusName, isBadStatus } from '@/opcua/statusCodes';
 
 import { listLocalTargets } from './listLocalTargets';
 
+/** Puts the equipment before the objects that every server has, such as Server. */
+function sortRootNodes(nodes: readonly BrowsedNode[]): BrowsedNode[] {
+  const isStandard = ({ nodeId }: BrowsedNode): boolean => getNamespaceIndex(nodeId) === 0;
+  return [...nodes.filter((node) => !isStandard(node)), ...nodes.filter(isStandard)];
+}
+
 function createBranch(parent: BrowsedNode | null, outcome: BrowseOutcome): Branch {
+  const children = listLocalTargets(outcome).map((target) => createBrowsedNode(target, parent));
   return {
     isLoading: false,
-    children: listLocalTargets(outcome).map((reference) => createBrowsedNode(reference, parent)),
+    children: parent ? children : sortRootNodes(children),
     errorMessage: isBadStatus(outcome.statusCode)
       ? `The server answered ${getStatusName(outcome.statusCode)}.`
       : null,

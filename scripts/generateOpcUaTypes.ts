@@ -6,7 +6,6 @@ import { nodesets } from 'node-opcua';
 import { format, resolveConfig } from 'prettier';
 
 import {
-  getEncodingName,
   renderEnumerations,
   renderNodeIds,
   renderServices,
@@ -44,16 +43,13 @@ async function generateModules(): Promise<void> {
     ...DECODED_STRUCTURE_NAMES,
     ...SERVICE_NAMES.map((name) => `${name}Response`),
   ];
-  const encodingNames = [...ENCODED_STRUCTURE_NAMES, ...DECODED_STRUCTURE_NAMES].map(
-    getEncodingName,
-  );
 
   await writeModule('types.ts', renderTypes(schema, [...encodedNames, ...decodedNames]));
   await writeModule('encoders.ts', renderEncoders(schema, encodedNames));
   await writeModule('decoders.ts', renderDecoders(schema, decodedNames));
   await writeModule('services.ts', renderServices(SERVICE_NAMES));
   await writeModule('enumerations.ts', renderEnumerations(schema, ENUMERATION_NAMES));
-  await writeModule('NodeIds.ts', renderNodeIds([...NODE_NAMES, ...encodingNames]));
+  await writeModule('NodeIds.ts', renderNodeIds(NODE_NAMES));
   await writeModule('StatusCodes.ts', renderStatusCodes());
   await writeModule(
     'standardStructures.ts',

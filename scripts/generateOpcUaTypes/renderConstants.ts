@@ -22,7 +22,7 @@ const NUMERIC_IDS: Record<string, unknown> = {
   ...VariableTypeIds,
 };
 
-export function getEncodingName(structureName: string): string {
+function getEncodingName(structureName: string): string {
   return `${structureName}_Encoding_DefaultBinary`;
 }
 

@@ -37,7 +37,6 @@ export const ENCODED_STRUCTURE_NAMES = [
 export const DECODED_STRUCTURE_NAMES = [
   'ResponseHeader',
   'Argument',
-  'BuildInfo',
   'DataSetMetaDataType',
   'EnumDefinition',
   'EnumValueType',
@@ -65,13 +64,12 @@ export const ENUMERATION_NAMES = [
   'MessageSecurityMode',
   'MonitoringMode',
   'SecurityTokenRequestType',
-  'ServerState',
   'StructureType',
   'TimestampsToReturn',
   'UserTokenType',
 ];
 
-/** Symbolic names of namespace 0. The encoding ids of the structures above are added to them. */
+/** Symbolic names of namespace 0. */
 export const NODE_NAMES = [
   // DataTypes
   'BaseDataType',
@@ -80,11 +78,8 @@ export const NODE_NAMES = [
   'UInteger',
   'Enumeration',
   'Structure',
-  'Union',
-  'Argument',
   'Duration',
   'UtcTime',
-  'EnumValueType',
   'EUInformation',
   'Range',
   // ReferenceTypes
@@ -97,9 +92,7 @@ export const NODE_NAMES = [
   'HasComponent',
   'HasEncoding',
   'HasEventSource',
-  'HasInterface',
   'HasNotifier',
-  'HasOrderedComponent',
   'HasProperty',
   'HasSubtype',
   'HasTypeDefinition',
@@ -112,11 +105,8 @@ export const NODE_NAMES = [
   'FiniteStateMachineType',
   'BaseDataVariableType',
   'PropertyType',
-  'DataItemType',
-  'AnalogItemType',
   'BaseEventType',
   'ConditionType',
-  'AcknowledgeableConditionType',
   'AlarmConditionType',
   'EventQueueOverflowEventType',
   'RefreshStartEventType',
@@ -129,16 +119,28 @@ export const NODE_NAMES = [
   // Objects
   'RootFolder',
   'ObjectsFolder',
-  'TypesFolder',
   'Server',
+  // Encodings
+  'AnonymousIdentityToken_Encoding_DefaultBinary',
+  'Argument_Encoding_DefaultBinary',
+  'EUInformation_Encoding_DefaultBinary',
+  'EnumDefinition_Encoding_DefaultBinary',
+  'EnumValueType_Encoding_DefaultBinary',
+  'EventFilter_Encoding_DefaultBinary',
+  'EventNotificationList_Encoding_DefaultBinary',
+  'HistoryData_Encoding_DefaultBinary',
+  'Range_Encoding_DefaultBinary',
+  'ReadRawModifiedDetails_Encoding_DefaultBinary',
   'ServiceFault_Encoding_DefaultBinary',
   'StatusChangeNotification_Encoding_DefaultBinary',
+  'StructureDefinition_Encoding_DefaultBinary',
+  'UserNameIdentityToken_Encoding_DefaultBinary',
+  'X509IdentityToken_Encoding_DefaultBinary',
   // Variables
   'Server_NamespaceArray',
   'Server_ServerStatus',
   'Server_ServerStatus_State',
   'Server_ServerStatus_CurrentTime',
-  'Server_ServerStatus_BuildInfo',
   'Server_ServerStatus_BuildInfo_ProductName',
   'Server_ServerStatus_BuildInfo_SoftwareVersion',
   'Server_ServerCapabilities_OperationLimits_MaxNodesPerRead',

@@ -108,7 +108,10 @@ export class BinaryReader {
   readString(): string | null {
     const byteCount = this.readInt32();
     if (byteCount < 0) return null;
-    return utf8Decoder.decode(this.bytes.subarray(this.skipBytes(byteCount), this.offset));
+    const { offset } = this;
+    const endOffset = (this.offset = offset + byteCount);
+    if (endOffset > this.byteLength) throw this.createLengthError(offset, byteCount);
+    return utf8Decoder.decode(this.bytes.subarray(offset, endOffset));
   }
 
   readByteString(): Uint8Array | null {

@@ -15,7 +15,7 @@ export interface NodeAddress {
 }
 
 /** Maps an index of one namespace table to another. A URI that the target lacks has no entry. */
-export type NamespaceMap = ReadonlyMap<number, number>;
+type NamespaceMap = ReadonlyMap<number, number>;
 
 export function createNamespaceMap(
   sourceUris: readonly string[],

@@ -11,9 +11,10 @@ import { useServerSession } from '@/hooks/useServerSession';
 import type { Tag } from '@/models/records/monitoring';
 import type { Server } from '@/models/records/server';
 import { evaluateWriteInput, getInitialInput, type WriteInput } from '@/models/tags/writeInput';
-import type { WriteOutcome } from '@/models/tags/writeOutcome';
+import type { WriteRequest, WriteResult } from '@/models/tags/writeOutcome';
 import { getWriteTarget, type WriteTarget } from '@/models/tags/writeTarget';
-import type { TagWriter } from '@/services/tags/TagWriter';
+import type { CommandGuard } from '@/services/CommandGuard';
+import { writeTag } from '@/services/tags/writeTag';
 
 import { CurrentValueRow } from './CurrentValueRow';
 import { type TableSource, useTagReading } from './useTagReading';
@@ -23,7 +24,7 @@ export interface WriteFormProps {
   server: Server;
   tag: Tag;
   source: TableSource;
-  writer: TagWriter;
+  guard: CommandGuard<WriteResult>;
   /** Keeps the inputs on screen while the tag cannot be written, such as during a reconnect. */
   initialTarget: WriteTarget;
   onEdit(): void;
@@ -35,14 +36,14 @@ export function WriteForm({
   server,
   tag,
   source,
-  writer,
+  guard,
   initialTarget,
   onEdit,
   onOpenDetails,
   onClose,
 }: WriteFormProps): ReactElement {
   const { device } = usePlatform();
-  const writeState = useStore(writer.store);
+  const writeState = useStore(guard.store);
   const { reading, staleLabel } = useTagReading(source, tag.id);
   const dataValue = reading?.dataValue ?? null;
   const currentTarget = getWriteTarget(reading, useServerSession(server.id));
@@ -61,14 +62,18 @@ export function WriteForm({
   function changeInput(changes: Partial<WriteInput>): void {
     if (isPending) return;
     setInput({ ...input, ...changes, isEdited: true });
-    writer.reset();
+    guard.reset();
     onEdit();
   }
 
-  function handleOutcome(outcome: WriteOutcome | null): void {
-    if (outcome === null) return;
-    device.playHaptic(outcome.kind === 'written' ? 'success' : 'error');
-    if (outcome.kind === 'nodeChanged') void source.poller.relinkTags();
+  async function sendWrite(request: WriteRequest): Promise<void> {
+    const result = await guard.sendOnce(async () => ({
+      request,
+      outcome: await writeTag(request),
+    }));
+    if (result === null) return;
+    device.playHaptic(result.outcome.kind === 'written' ? 'success' : 'error');
+    if (result.outcome.kind === 'nodeChanged') void source.poller.relinkTags();
     else void source.poller.readTags([tag.id]);
   }
 
@@ -76,7 +81,15 @@ export function WriteForm({
     if (evaluation.change === null) return;
     Keyboard.dismiss();
     const address = { link: target.link, storedNode: tag, namespaceUris: server.namespaceUris };
-    void writer.sendWrite({ ...address, ...evaluation.change }).then(handleOutcome);
+    void sendWrite({ ...address, ...evaluation.change });
+  }
+
+  function rewriteArray(): void {
+    // Read from the store, because a second tap arrives before the next render.
+    const state = guard.store.getState();
+    if (state.phase !== 'finished' || state.result.outcome.kind !== 'elementRefused') return;
+    guard.reset();
+    void sendWrite({ ...state.result.request, rewritesArray: true });
   }
 
   return (
@@ -111,13 +124,7 @@ export function WriteForm({
         />
       </View>
       {writeState.phase === 'idle' && warning !== null && <Notice tone="warning" title={warning} />}
-      {isFinished && (
-        <WriteOutcomeNotice
-          request={writeState.request}
-          outcome={writeState.outcome}
-          onRewriteArray={() => void writer.rewriteArray().then(handleOutcome)}
-        />
-      )}
+      {isFinished && <WriteOutcomeNotice {...writeState.result} onRewriteArray={rewriteArray} />}
       <SheetActions
         label={isPending ? 'Writing…' : evaluation.confirmLabel}
         cancelLabel={isFinished ? 'Done' : 'Cancel'}

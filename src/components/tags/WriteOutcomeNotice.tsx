@@ -1,15 +1,13 @@
 import { type ReactElement, useState } from 'react';
 
-import { Button } from '@/components/ui/Button';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { Notice } from '@/components/ui/Notice';
+import { NoticeButton } from '@/components/ui/NoticeButton';
 import { describeWriteOutcome } from '@/models/tags/describeWriteOutcome';
 import { formatWriteValue } from '@/models/tags/writeInput';
-import type { WriteOutcome, WriteRequest } from '@/models/tags/writeOutcome';
+import type { WriteResult } from '@/models/tags/writeOutcome';
 
-interface WriteOutcomeNoticeProps {
-  request: WriteRequest;
-  outcome: WriteOutcome;
+interface WriteOutcomeNoticeProps extends WriteResult {
   onRewriteArray(): void;
 }
 
@@ -22,11 +20,8 @@ export function WriteOutcomeNotice({
   return (
     <Notice {...describeWriteOutcome(request, outcome)}>
       {outcome.kind === 'elementRefused' && (
-        <Button
+        <NoticeButton
           label="Rewrite the whole array…"
-          variant="outline"
-          size="small"
-          className="bg-card"
           onPress={() => setIsConfirmingRewrite(true)}
         />
       )}

@@ -1,10 +1,9 @@
 import { type ReactElement, useState } from 'react';
-import { useStore } from 'zustand';
 
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
-import { useShowToast } from '@/hooks/useShowToast';
-import { TagWriter } from '@/services/tags/TagWriter';
+import { useCommandGuard } from '@/hooks/useCommandGuard';
+import type { WriteResult } from '@/models/tags/writeOutcome';
 
 import { WriteForm, type WriteFormProps } from './WriteForm';
 
@@ -13,17 +12,10 @@ export function WriteSheet({
   onOpenDetails,
   onClose,
   ...formProps
-}: Omit<WriteFormProps, 'writer' | 'onEdit'>): ReactElement {
+}: Omit<WriteFormProps, 'guard' | 'onEdit'>): ReactElement {
   const { server, tag, initialTarget } = formProps;
-  const showToast = useShowToast();
-  const [writer] = useState(() => new TagWriter());
+  const { guard, state, leaveUnlessPending } = useCommandGuard<WriteResult>();
   const [isDirty, setIsDirty] = useState(false);
-  const phase = useStore(writer.store, (state) => state.phase);
-
-  function leaveUnlessPending(leaveSheet: () => void): void {
-    if (writer.store.getState().phase !== 'pending') leaveSheet();
-    else showToast({ message: 'A confirmed write cannot be cancelled. Waiting for the server…' });
-  }
 
   const closeSheet = (): void => leaveUnlessPending(onClose);
   const subtitle = (
@@ -38,12 +30,12 @@ export function WriteSheet({
     <Sheet
       title={`Write ${tag.label}`}
       subtitle={subtitle}
-      isDismissible={phase === 'idle' && !isDirty}
+      isDismissible={state.phase === 'idle' && !isDirty}
       onClose={closeSheet}
     >
       <WriteForm
         {...formProps}
-        writer={writer}
+        guard={guard}
         onEdit={() => setIsDirty(true)}
         onOpenDetails={() => leaveUnlessPending(onOpenDetails)}
         onClose={closeSheet}

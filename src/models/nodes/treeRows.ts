@@ -25,7 +25,7 @@ export interface TreeRow {
   isExpanded: boolean;
 }
 
-export interface TreeFilter {
+interface TreeFilter {
   /** Matches part of a display name or NodeId, in any letter case. */
   text: string;
   hiddenNodeClasses?: readonly number[];

@@ -43,10 +43,6 @@ export function isWriteDeniedToUser(attributes: VariableAttributes): boolean {
   return (attributes.accessLevel & AccessBit.CurrentWrite) !== 0 && !hasWriteAccess(attributes);
 }
 
-export function hasHistoryAccess(attributes: VariableAttributes): boolean {
-  return hasAccess(attributes, AccessBit.HistoryRead);
-}
-
 /** Lists what the session's user may do, such as `Read, Write`. */
 export function formatAccessLevel(attributes: VariableAttributes): string {
   const grantedEntries = ACCESS_LABELS.filter(([bit]) => hasAccess(attributes, bit));
@@ -54,7 +50,10 @@ export function formatAccessLevel(attributes: VariableAttributes): string {
 }
 
 /** Returns the name of the DataType with one `[]` for each dimension. */
-export function formatDataType({ dataType, valueRank }: VariableAttributes): string {
+export function formatDataType({
+  dataType,
+  valueRank,
+}: Pick<VariableAttributes, 'dataType' | 'valueRank'>): string {
   return dataType.name + '[]'.repeat(Math.min(Math.max(valueRank, 0), MAX_DISPLAYED_RANK));
 }
 

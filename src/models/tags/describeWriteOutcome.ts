@@ -1,3 +1,4 @@
+import type { OutcomeDescription } from '@/models/commandOutcome';
 import { areValuesEqual } from '@/models/values/areValuesEqual';
 import { formatValue } from '@/models/values/formatValue';
 import { BuiltInType, type Variant } from '@/opcua/builtInTypes';
@@ -5,12 +6,6 @@ import { getStatusName } from '@/opcua/statusCodes';
 
 import { formatWriteValue } from './writeInput';
 import type { WriteOutcome, WriteRequest } from './writeOutcome';
-
-interface OutcomeDescription {
-  tone: 'success' | 'warning' | 'danger';
-  title: string;
-  message: string;
-}
 
 /** A server adds its own locale to a LocalizedText, so only the text is compared. */
 function matchesWrittenValue(readBack: Variant, written: Variant): boolean {

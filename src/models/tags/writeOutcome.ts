@@ -1,3 +1,4 @@
+import type { CommandFailure } from '@/models/commandOutcome';
 import type { StoredNode } from '@/models/records/common';
 import type { StatusCode, Variant } from '@/opcua/builtInTypes';
 
@@ -16,15 +17,16 @@ export interface WriteRequest {
   rewritesArray?: boolean;
 }
 
-/** Each `cause` is text for users. */
 export type WriteOutcome =
   /** `readBack` is the written scalar or element as read afterwards, or `null` if that failed. */
   | { kind: 'written'; statusCode: StatusCode; readBack: Variant | null }
-  | { kind: 'refused'; statusCode: StatusCode }
+  | CommandFailure
   /** Refused with a status that suggests that the server cannot write by IndexRange. */
   | { kind: 'elementRefused'; statusCode: StatusCode }
-  /** The write was sent, and may or may not have been executed. */
-  | { kind: 'unknown'; cause: string }
-  | { kind: 'notSent'; cause: string }
   /** Not sent, because the tag no longer resolves to the node of `link`. */
   | { kind: 'nodeChanged' };
+
+export interface WriteResult {
+  request: WriteRequest;
+  outcome: WriteOutcome;
+}

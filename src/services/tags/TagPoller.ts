@@ -14,7 +14,7 @@ export const RELINK_INTERVAL_MS = 15_000;
 /** Leaves time for the UI and for other requests when a poll takes longer than `pollMs`. */
 const MIN_POLL_GAP_MS = 50;
 
-export interface TagPollerOptions extends Omit<TagSource, 'session'> {
+interface TagPollerOptions extends Omit<TagSource, 'session'> {
   session: ServerSession | null;
   pollMs: number;
   /** When false, tags are resolved, but only a requested or newly added tag is read. */

@@ -1,23 +1,13 @@
 import { UserError } from '@/lib/UserError';
+import { getErrorOutcome, getStatusOutcome, MAX_PREPARATION_MS } from '@/models/commandOutcome';
 import { describeRequestError } from '@/models/describeRequestError';
 import type { WriteOutcome, WriteRequest } from '@/models/tags/writeOutcome';
 import type { StatusCode, Variant } from '@/opcua/builtInTypes';
-import { NotConnectedError, ServiceError } from '@/opcua/errors';
 import { StatusCodes } from '@/opcua/generated/StatusCodes';
 import type { WriteItem } from '@/opcua/serviceTypes';
-import { getStatusName, isBadStatus, isGoodStatus } from '@/opcua/statusCodes';
+import { isBadStatus, isGoodStatus } from '@/opcua/statusCodes';
 import { readValue } from '@/services/nodes/readAttributes';
 import { resolveStoredNodes } from '@/services/nodes/resolveStoredNodes';
-
-/** A write that would leave later than this after its confirmation is dropped, not delayed. */
-export const MAX_PREPARATION_MS = 5_000;
-
-/** A gateway reports these after it has passed the write on to a device that did not answer. */
-const UNKNOWN_OUTCOME_STATUS_CODES: readonly StatusCode[] = [
-  StatusCodes.BadTimeout,
-  StatusCodes.BadRequestTimeout,
-  StatusCodes.BadCommunicationError,
-];
 
 const INDEX_RANGE_REFUSAL_CODES: readonly StatusCode[] = [
   StatusCodes.BadWriteNotSupported,
@@ -60,30 +50,17 @@ async function readWrittenValue({ link, elementIndex }: WriteRequest): Promise<V
   return element === undefined ? null : { builtInType: dataValue.builtInType, value: element };
 }
 
-async function interpretStatus(
-  request: WriteRequest,
-  item: WriteItem,
-  statusCode: StatusCode,
-): Promise<WriteOutcome> {
-  if (isGoodStatus(statusCode)) {
-    return { kind: 'written', statusCode, readBack: await readWrittenValue(request) };
-  }
-  if (!isBadStatus(statusCode) || UNKNOWN_OUTCOME_STATUS_CODES.includes(statusCode)) {
-    return { kind: 'unknown', cause: `The server answered ${getStatusName(statusCode)}.` };
+async function sendWrite(request: WriteRequest, item: WriteItem): Promise<WriteOutcome> {
+  const { client } = request.link.session;
+  const outcome = await client.write(item).then(getStatusOutcome, getErrorOutcome);
+  if (outcome.kind === 'accepted') {
+    return { ...outcome, kind: 'written', readBack: await readWrittenValue(request) };
   }
   const isIndexRangeRefused =
-    item.indexRange !== undefined && INDEX_RANGE_REFUSAL_CODES.includes(statusCode);
-  return { kind: isIndexRangeRefused ? 'elementRefused' : 'refused', statusCode };
-}
-
-async function sendWrite(request: WriteRequest, item: WriteItem): Promise<WriteOutcome> {
-  try {
-    return interpretStatus(request, item, await request.link.session.client.write(item));
-  } catch (error) {
-    if (error instanceof ServiceError) return interpretStatus(request, item, error.statusCode);
-    const kind = error instanceof NotConnectedError ? 'notSent' : 'unknown';
-    return { kind, cause: describeRequestError(error) };
-  }
+    outcome.kind === 'refused' &&
+    item.indexRange !== undefined &&
+    INDEX_RANGE_REFUSAL_CODES.includes(outcome.statusCode);
+  return isIndexRangeRefused ? { ...outcome, kind: 'elementRefused' } : outcome;
 }
 
 /** Verifies the node, sends at most one Write, and reads the value back. Never rejects. */

@@ -1,0 +1,39 @@
+import { measureRendering } from './measureRendering';
+import { LINE_TAGS } from '../../dev/simulator/model/tags';
+import { expect, test } from '../e2e/support/fixtures';
+import { seedWorkspace } from '../e2e/support/pubSub';
+import { getTagRow } from '../e2e/support/tags';
+import { createLineTag, createTableWorkspace } from '../support/tagFixtures';
+
+const NODE_IDS = Object.keys(LINE_TAGS);
+const SCROLL_PIXELS_PER_MS = 0.6;
+
+function startScrolling(listElement, pixelsPerMs) {
+  const scrollElement = [listElement, ...listElement.querySelectorAll('*')].find(
+    (element) => element.scrollHeight > 10 * element.clientHeight,
+  );
+  const startTimeMs = performance.now();
+  requestAnimationFrame(function scrollFrame() {
+    scrollElement.scrollTop = (performance.now() - startTimeMs) * pixelsPerMs;
+    requestAnimationFrame(scrollFrame);
+  });
+}
+
+test('1,000 tags that are polled every 250 ms while the table scrolls', async ({
+  page,
+  preview,
+  simulator,
+}) => {
+  const tags = Array.from({ length: 1_000 }, (_, index) =>
+    createLineTag(NODE_IDS[index % NODE_IDS.length], { id: `tag-${index}`, label: `Tag ${index}` }),
+  );
+  const workspace = createTableWorkspace(tags, { endpointUrl: simulator.endpointUrl, pollMs: 250 });
+  await seedWorkspace(preview, workspace, { securityMode: 'development' });
+  await page.goto('/table/table-1');
+  await expect(getTagRow(page, 'Tag 0')).toContainText('Good');
+
+  await page.getByTestId('tag-list').evaluate(startScrolling, SCROLL_PIXELS_PER_MS);
+  await measureRendering(page, 'table');
+
+  await expect(getTagRow(page, 'Tag 0')).toBeHidden();
+});

@@ -1,11 +1,19 @@
 import { createContext, use } from 'react';
 import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
 
+import { getFillFractions, getScale, type Scale } from '@/models/dashboards/widgetScale';
+import { getPlottedValue } from '@/models/dashboards/widgetValue';
 import type { Thresholds } from '@/models/records/common';
 import type { Widget } from '@/models/records/dashboard';
-import type { NodeWidgetStore, WidgetReading } from '@/stores/nodeWidgetStore';
+import {
+  getWidgetStatus,
+  type NodeWidgetStore,
+  type WidgetReading,
+  type WidgetStatus,
+} from '@/stores/nodeWidgetStore';
 
-import { useFieldTrend, useLiveField } from './usePubSub';
+import { useFieldTrend, useLiveField, usePubSubState } from './usePubSub';
 import { useWorkspace } from './useWorkspace';
 
 type BoundWidget = Pick<Widget, 'id' | 'binding'>;
@@ -25,10 +33,29 @@ function getFieldId({ binding }: BoundWidget): string {
   return binding?.kind === 'field' ? binding.fieldId : '';
 }
 
+export function useWidgetStatus(widget: BoundWidget): WidgetStatus {
+  const fieldStatus = usePubSubState(
+    useShallow((state) => getWidgetStatus(state.liveFields.get(getFieldId(widget)))),
+  );
+  const nodeStatus = useStore(
+    useNodeWidgetStore(),
+    useShallow((state) => getWidgetStatus(state.readings.get(widget.id))),
+  );
+  return widget.binding?.kind === 'node' ? nodeStatus : fieldStatus;
+}
+
+/** Renders its caller for each new value, so call it in the smallest component that shows one. */
 export function useWidgetReading(widget: BoundWidget): WidgetReading {
   const liveField = useLiveField(getFieldId(widget));
   const nodeReading = useStore(useNodeWidgetStore(), (state) => state.readings.get(widget.id));
   return (widget.binding?.kind === 'node' && nodeReading) || liveField;
+}
+
+/** Returns the filled part of a gauge or bar. */
+export function useFillFractions(
+  widget: BoundWidget & Partial<Scale>,
+): [start: number, end: number] {
+  return getFillFractions(getPlottedValue(useWidgetReading(widget).dataValue), getScale(widget));
 }
 
 export function useWidgetTrend(widget: BoundWidget): readonly number[] {

@@ -1,6 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import type { DataValue } from '@/opcua/builtInTypes';
+import type { DataValue, StatusCode } from '@/opcua/builtInTypes';
 
 import { type AlarmLogEntry, type LiveField, WAITING_FIELD } from './pubSubStore';
 
@@ -25,6 +25,19 @@ export interface WidgetReading extends LiveField {
   /** When `valueName` changed between two consecutive polls, in ms since the Unix epoch. */
   nameChangeTimeMs?: number;
   details?: MachineDetails;
+}
+
+/** A reading without its value, which therefore changes rarely. */
+export interface WidgetStatus extends Omit<WidgetReading, 'dataValue'> {
+  /** `null` until the first value. */
+  statusCode: StatusCode | null;
+}
+
+export function getWidgetStatus({
+  dataValue,
+  ...status
+}: WidgetReading = WAITING_FIELD): WidgetStatus {
+  return { ...status, statusCode: dataValue?.statusCode ?? null };
 }
 
 export const MISSING_READING: WidgetReading = { ...WAITING_FIELD, isMissing: true };

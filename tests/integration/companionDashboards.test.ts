@@ -5,6 +5,7 @@ import { createRepositories } from '@/services/storage/createRepositories';
 
 import { LineNodeIds } from '../../dev/simulator/model/nodeIds';
 import { createSeededPlatform } from '../support/createSeededPlatform';
+import { createNodeBinding } from '../support/dashboardFixtures';
 import { openSession, setUpWidgetMonitors } from '../support/monitorWidgets';
 import { startSimulator } from '../support/startSimulator';
 import { createTestClient } from '../support/testClient';
@@ -86,7 +87,6 @@ describe('PackML', () => {
         'Machine speed',
         'Processed',
         'Defective',
-        'Set speed',
         'Blocked',
         'Starved',
       ],
@@ -142,7 +142,10 @@ describe('PackML', () => {
     ['Complete', 'neutral'],
   ])('shows the state %s with the tone %s', async (stateName, expectedTone) => {
     await simulator.setPackMlState(stateName);
-    const { valueName } = (await openGeneratedDashboard('Filler')).readings['Current state'];
+    const binding = createNodeBinding(LineNodeIds.filler);
+    const { getReading } = startMonitor(session, [{ id: 'badge', type: 'packmlBadge', binding }]);
+    await waitUntil(getReading);
+    const { valueName } = getReading();
 
     expect([valueName, getPackMlTone(valueName)]).toEqual([stateName, expectedTone]);
   });

@@ -4,8 +4,8 @@ import { type ReactElement, useEffect, useRef } from 'react';
 
 import { Button, type ButtonProps } from '@/components/ui/Button';
 import { useAddDashboard } from '@/hooks/useAddDashboard';
-import { useServices } from '@/hooks/useServices';
 import { useServerAction } from '@/hooks/useServerAction';
+import { useServices } from '@/hooks/useServices';
 import type { ServerSession } from '@/models/connection/ServerSession';
 import type { CompanionSpec } from '@/models/dashboards/companionSpecs';
 import type { BrowsedNode } from '@/models/nodes/BrowsedNode';

@@ -31,8 +31,8 @@ it('creates a frame for each writer and one for the alarm log', () => {
   const { frames } = createFieldDashboard('Line', fields);
 
   expect(frames.map(({ title, widgets }) => [title, widgets.length])).toEqual([
-    ['Writer 1', 2],
-    ['Writer 2', 1],
+    ['Publisher 2234 · Group 100 · Writer 1', 2],
+    ['Publisher 2234 · Group 100 · Writer 2', 1],
     ['Alarms', 1],
   ]);
 });

@@ -1,4 +1,4 @@
-import { getWriterKey } from '@/models/pubsub/fieldAddress';
+import { formatWriterTitle, getWriterKey } from '@/models/pubsub/fieldAddress';
 import type { PubSubField } from '@/models/records/pubSub';
 import type { DataValue } from '@/opcua/builtInTypes';
 
@@ -44,9 +44,8 @@ export function createFieldDashboard(
 ): DashboardTemplate {
   const framesByWriterKey = new Map<string, FrameTemplate>();
   for (const field of fields) {
-    const { dataSetWriterId } = field.record;
     const writerKey = getWriterKey(field.record);
-    const title = dataSetWriterId === null ? 'Values' : `Writer ${dataSetWriterId}`;
+    const title = formatWriterTitle(field.record);
     const frame = framesByWriterKey.get(writerKey) ?? { title, widgets: [] };
     frame.widgets.push(createFieldWidget(field));
     framesByWriterKey.set(writerKey, frame);

@@ -3,6 +3,7 @@ import {
   getFillFractions,
   getMarkFractions,
   getScale,
+  getTrendScale,
   getVariableSettings,
   suggestScale,
 } from './widgetScale';
@@ -40,6 +41,7 @@ it.each([
   [0.25, '0.25'],
   [27_648, '27648'],
   [-32_768, '-32768'],
+  [-1_234.56, '-1235'],
   [2_500_000, '2.5e6'],
   [-1e12, '-1e12'],
 ])('formats the limit %p as %s', (limit, expectedText) => {
@@ -48,4 +50,8 @@ it.each([
 
 it('ignores an empty EURange', () => {
   expect(getVariableSettings({ unit: '°', range: { low: 0, high: 0 } })).toEqual({ unit: '°' });
+});
+
+it('keeps the scale of a sparkline upright when all values are below its minimum', () => {
+  expect(getTrendScale([1, NaN, 2], { min: 5 })).toEqual({ min: 5, max: 5 });
 });

@@ -13,6 +13,7 @@ export const DEFAULT_SCALE: Scale = { min: 0, max: 100 };
 const SUGGESTED_MARGIN_RATIO = 1.15;
 const SUGGESTED_TICK_COUNT = 4;
 const MAX_LIMIT_LENGTH = 6;
+const LIMIT_PRECISIONS = [6, 5, 4, 3];
 
 /** Completes the limits of a gauge or bar. An empty or inverted range becomes the default. */
 export function getScale({
@@ -20,6 +21,12 @@ export function getScale({
   max = DEFAULT_SCALE.max,
 }: Partial<Scale>): Scale {
   return min < max ? { min, max } : DEFAULT_SCALE;
+}
+
+/** Completes the limits of a sparkline with the extremes of `values`, without inverting them. */
+export function getTrendScale(values: readonly number[], { min, max }: Partial<Scale>): Scale {
+  const finiteValues = [...values, min ?? NaN, max ?? NaN].filter(Number.isFinite);
+  return { min: min ?? Math.min(...finiteValues), max: max ?? Math.max(...finiteValues) };
 }
 
 /** Returns the position of `value` from 0 to 1. Halving keeps the widest ranges finite. */
@@ -59,8 +66,11 @@ export function suggestScale(value: number, thresholds: Thresholds): Scale {
 
 /** Formats a limit of a scale in a few characters. */
 export function formatLimit(limit: number): string {
-  const text = String(Number(limit.toPrecision(MAX_LIMIT_LENGTH)));
-  return text.length <= MAX_LIMIT_LENGTH ? text : limit.toExponential(1).replace(/\.0|\+/g, '');
+  const decimalTexts = LIMIT_PRECISIONS.map((precision) =>
+    String(Number(limit.toPrecision(precision))),
+  );
+  const fittingText = decimalTexts.find((text) => text.length <= MAX_LIMIT_LENGTH);
+  return fittingText ?? limit.toExponential(1).replace(/\.0|\+/g, '');
 }
 
 /** Returns the unit and scale that a server states. Many report an unset EURange as 0 to 0. */

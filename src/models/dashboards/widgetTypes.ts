@@ -10,7 +10,7 @@ interface WidgetTypeInfo {
 
 export const WIDGET_TYPES: Record<WidgetType, WidgetTypeInfo> = {
   number: { label: 'Number', minSize: { w: 2, h: 3 }, defaultSize: { w: 3, h: 3 } },
-  gauge: { label: 'Gauge', minSize: { w: 2, h: 5 }, defaultSize: { w: 3, h: 6 } },
+  gauge: { label: 'Gauge', minSize: { w: 3, h: 5 }, defaultSize: { w: 3, h: 6 } },
   bar: { label: 'Bar', minSize: { w: 3, h: 4 }, defaultSize: { w: 6, h: 4 } },
   sparkline: { label: 'Sparkline', minSize: { w: 3, h: 4 }, defaultSize: { w: 6, h: 5 } },
   eventLog: { label: 'Event log', minSize: { w: 6, h: 3 }, defaultSize: { w: 6, h: 5 } },

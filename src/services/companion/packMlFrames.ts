@@ -16,7 +16,6 @@ export async function generatePackMlFrames(
 ): Promise<GeneratedFrame[]> {
   const members = await findMembers(session, objectId, {
     speed: [['packml:Status', 'packml:CurMachSpeed']],
-    speedSetpoint: [['packml:Status', 'packml:MachSpeed']],
     blocked: [['packml:Status', 'packml:EquipmentBlocked']],
     starved: [['packml:Status', 'packml:EquipmentStarved']],
     processed: [['packml:Admin', 'packml:ProdProcessedCount']],
@@ -31,9 +30,8 @@ export async function generatePackMlFrames(
         { type: 'gauge', label: 'Machine speed', nodeId: members.speed, decimals: 0 },
         { ...COUNTER, label: 'Processed', nodeId: members.processed },
         { ...COUNTER, label: 'Defective', nodeId: members.defective },
-        { type: 'number', label: 'Set speed', nodeId: members.speedSetpoint, decimals: 0, w: 2 },
-        { type: 'number', label: 'Blocked', nodeId: members.blocked, w: 2 },
-        { type: 'number', label: 'Starved', nodeId: members.starved, w: 2 },
+        { type: 'number', label: 'Blocked', nodeId: members.blocked },
+        { type: 'number', label: 'Starved', nodeId: members.starved },
         { ...COUNTER, label: 'Consumed', nodeId: members.consumed },
       ],
     },

@@ -6,14 +6,14 @@ const PUBLISH_INTERVAL_MS = 100;
 
 /** `publisher` sends the result of its `getValues`, once that is set, as UADP datagrams to its `port`. */
 export const test = baseTest.extend({
-  async publisher({}, provide) {
+  async publisher({ page }, provide) {
     const publisher = { port: await findFreeUdpPort(), getValues: null };
     const timer = setInterval(() => {
       if (publisher.getValues)
         sendLoopbackDatagram(encodeDoubles(publisher.getValues()), publisher.port);
     }, PUBLISH_INTERVAL_MS);
+    page.on('close', () => clearInterval(timer));
     await provide(publisher);
-    clearInterval(timer);
   },
 });
 

@@ -4,8 +4,8 @@ import Animated, {
   scrollTo,
   type SharedValue,
   useAnimatedRef,
+  useAnimatedScrollHandler,
   useFrameCallback,
-  useScrollOffset,
   useSharedValue,
 } from 'react-native-reanimated';
 
@@ -33,8 +33,9 @@ export function useAutoScroll(): AutoScroll {
 /** A scroll view that scrolls by itself while a drag is near its top or bottom edge. */
 export function AutoScrollView({ children }: PropsWithChildren): ReactElement {
   const scrollViewRef = useAnimatedRef<Animated.ScrollView>();
-  const scrollOffset = useScrollOffset(scrollViewRef);
+  const scrollOffset = useSharedValue(0);
   const pointerY = useSharedValue(0);
+  const handleScroll = useAnimatedScrollHandler((event) => scrollOffset.set(event.contentOffset.y));
 
   const { setActive } = useFrameCallback(({ timeSincePreviousFrame }) => {
     const viewport = measure(scrollViewRef);
@@ -50,7 +51,7 @@ export function AutoScrollView({ children }: PropsWithChildren): ReactElement {
     [scrollOffset, pointerY, setActive],
   );
   return (
-    <Animated.ScrollView ref={scrollViewRef}>
+    <Animated.ScrollView ref={scrollViewRef} onScroll={handleScroll}>
       <AutoScrollContext value={autoScroll}>{children}</AutoScrollContext>
     </Animated.ScrollView>
   );

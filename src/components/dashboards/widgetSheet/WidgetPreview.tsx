@@ -10,7 +10,7 @@ import { WIDGET_TYPES } from '@/models/dashboards/widgetTypes';
 import { evaluateAlarm } from '@/models/dashboards/widgetValue';
 import type { NodeWidget } from '@/models/records/dashboard';
 import type { Server } from '@/models/records/server';
-import { createNodeWidgetStore } from '@/stores/nodeWidgetStore';
+import { createNodeWidgetStore, getWidgetStatus } from '@/stores/nodeWidgetStore';
 
 import { useFontScale } from '../useFontScale';
 import type { WidgetProps } from '../widgets/widgetProps';
@@ -47,7 +47,7 @@ function DraftWidget(props: WidgetProps): ReactElement {
   const alarmState = reading.dataValue
     ? evaluateAlarm('normal', reading.dataValue, props.thresholds)
     : 'normal';
-  return <WidgetContent {...props} reading={{ ...reading, alarmState }} />;
+  return <WidgetContent {...props} status={{ ...getWidgetStatus(reading), alarmState }} />;
 }
 
 export function WidgetPreview({

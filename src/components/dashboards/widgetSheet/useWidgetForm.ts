@@ -37,7 +37,8 @@ export function useWidgetForm(initialValues: WidgetFormValues): WidgetFormHandle
   );
 
   function setValues(values: Partial<WidgetFormValues>): void {
-    form.reset({ ...form.getValues(), ...values }, { keepDefaultValues: true });
+    form.setValues(values, { shouldDirty: true });
+    form.clearErrors();
   }
 
   /** Fills the inputs that are empty or hold an earlier suggestion, and keeps what the user typed. */
@@ -64,8 +65,10 @@ export function useWidgetForm(initialValues: WidgetFormValues): WidgetFormHandle
       groupingSeparator,
     );
     const sampleValue = getPlottedValue(choice?.dataValue);
-    const hasOwnThresholds = Object.values(thresholds).some(Boolean);
-    setValues({ binding, chosenField: field, sampleValue, ...(hasOwnThresholds && thresholds) });
+    // The thresholds of one field must not be copied to another.
+    const replacesThresholds =
+      form.getValues('binding')?.kind === 'field' || Object.values(thresholds).some(Boolean);
+    setValues({ binding, chosenField: field, sampleValue, ...(replacesThresholds && thresholds) });
     suggestTexts({ label: name, unit, min, max, decimals: String(suggestDecimals(sampleValue)) });
   }
 

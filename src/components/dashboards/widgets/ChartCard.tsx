@@ -4,7 +4,6 @@ import type { Size } from '@/models/dashboards/gridMetrics';
 
 import { WidgetCard } from './WidgetCard';
 import { getContentSize, type LiveWidgetProps, type WidgetSize } from './widgetProps';
-import { getUnit } from './widgetState';
 import { WidgetValue } from './WidgetValue';
 
 const MIN_WIDE_CARD_WIDTH = 280;
@@ -25,14 +24,13 @@ export function ChartCard({
   children,
   ...props
 }: PropsWithChildren<LiveWidgetProps>): ReactElement {
-  const { widget, reading, fontScale } = props;
+  const { widget, status, fontScale } = props;
   const { width } = getContentSize(props);
   const isInHeader = isValueInHeader(props);
   const value = (
     <WidgetValue
-      reading={reading}
-      decimals={widget.decimals}
-      unit={getUnit(widget, reading)}
+      widget={widget}
+      status={status}
       maxWidth={isInHeader ? width / 2 : width}
       height={VALUE_HEIGHT * fontScale}
     />

@@ -12,7 +12,7 @@ const ROW_HEIGHT = 24;
 
 /** The latest threshold crossings of its binding, or without one, of the whole dashboard. */
 export function EventLogWidget(props: LiveWidgetProps): ReactElement {
-  const { widget, reading, fontScale } = props;
+  const { widget, status, fontScale } = props;
   const entries = useWidgetLog(widget);
   const rowCount = Math.floor(getContentSize(props).height / (ROW_HEIGHT * fontScale));
   const overflowText = entries.length > rowCount && (
@@ -22,10 +22,10 @@ export function EventLogWidget(props: LiveWidgetProps): ReactElement {
   );
 
   return (
-    <WidgetCard {...props} reading={widget.binding && reading} accessory={overflowText}>
+    <WidgetCard {...props} status={widget.binding && status} accessory={overflowText}>
       {entries.length === 0 ? (
         <Text variant="secondary" color="stale" className="pb-2 text-center">
-          No threshold has been crossed
+          No alarms recorded
         </Text>
       ) : (
         <View className="flex-1 pt-1">

@@ -1,19 +1,18 @@
 import { arc, pointRadial } from 'd3-shape';
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
 import { Text } from '@/components/ui/Text';
-import { getFillFractions, getMarkFractions, getScale } from '@/models/dashboards/widgetScale';
-import { getPlottedValue } from '@/models/dashboards/widgetValue';
-import { WAITING_FIELD } from '@/stores/pubSubStore';
+import { useFillFractions } from '@/hooks/useWidgetData';
+import { getMarkFractions, getScale } from '@/models/dashboards/widgetScale';
 import { type ThemeColor, useThemeColors } from '@/styles/themeColors';
 
 import { SCALE_LABEL_HEIGHT, ScaleLabels } from './ScaleLabels';
 import { MARK_OVERHANG, ThresholdMarks } from './ThresholdMarks';
 import { WidgetCard } from './WidgetCard';
 import { getContentSize, type LiveWidgetProps } from './widgetProps';
-import { getUnit, getWidgetState, hasBadStatus, WIDGET_STATES } from './widgetState';
+import { getBadStatusName, getWidgetState, TRACK_PAINT, WIDGET_STATES } from './widgetState';
 import { WidgetValue } from './WidgetValue';
 
 const SWEEP_ANGLE = (220 / 180) * Math.PI;
@@ -41,38 +40,29 @@ interface ArcProps {
   startFraction: number;
   endFraction: number;
   color: ThemeColor;
+  fillOpacity?: number;
 }
 
-const Arc = memo(function Arc({
-  radius,
-  startFraction,
-  endFraction,
-  color,
-}: ArcProps): ReactElement {
+function Arc({ radius, startFraction, endFraction, color, fillOpacity }: ArcProps): ReactElement {
   const path = createArcPath({
     innerRadius: radius * INNER_RADIUS_RATIO,
     outerRadius: radius,
     startAngle: getAngle(startFraction),
     endAngle: getAngle(endFraction),
   });
-  return <Path d={path ?? ''} fill={useThemeColors()[color]} />;
-});
+  return <Path d={path ?? ''} fill={useThemeColors()[color]} fillOpacity={fillOpacity} />;
+}
 
-const GaugeUnit = memo(function GaugeUnit({ unit }: { unit: string }): ReactElement {
-  return (
-    <Text
-      variant="caption"
-      color="foreground-muted"
-      numberOfLines={1}
-      className="min-h-4 max-w-[60%]"
-    >
-      {unit}
-    </Text>
-  );
-});
+function ValueArc({
+  widget,
+  ...props
+}: Pick<ArcProps, 'radius' | 'color'> & Pick<LiveWidgetProps, 'widget'>): ReactElement {
+  const [startFraction, endFraction] = useFillFractions(widget);
+  return <Arc {...props} startFraction={startFraction} endFraction={endFraction} />;
+}
 
 export function GaugeWidget(props: LiveWidgetProps): ReactElement {
-  const { widget, reading, thresholds, fontScale } = props;
+  const { widget, status, thresholds, fontScale } = props;
   const content = getContentSize(props);
   const footerHeight = SCALE_LABEL_HEIGHT * fontScale;
   const extent = Math.min(content.width / 2, (content.height - footerHeight) / HEIGHT_RATIO);
@@ -80,40 +70,44 @@ export function GaugeWidget(props: LiveWidgetProps): ReactElement {
   const size = { width: 2 * extent, height: extent * HEIGHT_RATIO };
 
   const scale = getScale(widget);
-  const [startFraction, endFraction] = getFillFractions(getPlottedValue(reading.dataValue), scale);
   const markPaths = getMarkFractions(thresholds, scale).map((mark) => createMarkPath(mark, radius));
-  const { fillColor } = WIDGET_STATES[getWidgetState(reading)];
-  const isBad = hasBadStatus(reading);
+  const { fillColor } = WIDGET_STATES[getWidgetState(status)];
+  const isBad = getBadStatusName(status) !== undefined;
 
   return (
     <WidgetCard {...props}>
       <View className="self-center">
         <Svg {...size} viewBox={`${-extent} ${-extent} ${size.width} ${size.height}`}>
-          <Arc radius={radius} startFraction={0} endFraction={1} color="border" />
-          <Arc
-            radius={radius}
-            startFraction={startFraction}
-            endFraction={endFraction}
-            color={fillColor}
-          />
+          <Arc radius={radius} startFraction={0} endFraction={1} {...TRACK_PAINT} />
+          <ValueArc widget={widget} radius={radius} color={fillColor} />
           <ThresholdMarks path={markPaths.join('')} />
         </Svg>
-        <View className="absolute inset-0 items-center justify-end">
-          <WidgetValue
-            reading={isBad ? WAITING_FIELD : reading}
-            decimals={widget.decimals}
-            maxWidth={radius * VALUE_WIDTH_RATIO}
-            height={radius * VALUE_HEIGHT_RATIO}
-          />
-          <GaugeUnit unit={getUnit(widget, reading)} />
-        </View>
+        {!isBad && (
+          <View className="absolute inset-0 items-center justify-end">
+            <WidgetValue
+              widget={widget}
+              status={status}
+              showsUnit={false}
+              maxWidth={radius * VALUE_WIDTH_RATIO}
+              height={radius * VALUE_HEIGHT_RATIO}
+            />
+            <Text
+              variant="caption"
+              color="foreground-muted"
+              numberOfLines={1}
+              className="min-h-4 max-w-[60%]"
+            >
+              {widget.unit}
+            </Text>
+          </View>
+        )}
       </View>
       {isBad ? (
         // A status name does not fit inside the arc.
         <View className="items-center">
           <WidgetValue
-            reading={reading}
-            decimals={0}
+            widget={widget}
+            status={status}
             maxWidth={content.width}
             height={footerHeight}
           />

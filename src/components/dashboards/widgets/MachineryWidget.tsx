@@ -27,13 +27,13 @@ const DETAIL_ROWS = [
 /** The nameplate and state of a machine, with as many of its details as the height allows. */
 export function MachineryWidget({
   widget,
-  reading,
+  status,
   width,
   height,
   fontScale,
 }: LiveWidgetProps): ReactElement {
-  const { details, valueName } = reading;
-  const state = getWidgetState(reading);
+  const { details, valueName } = status;
+  const state = getWidgetState(status);
   const subtitle = [details?.model, details?.manufacturer].filter(Boolean).join(' · ');
   const maxRowCount = Math.floor((height / fontScale - HEADER_HEIGHT) / MIN_ROW_HEIGHT);
   const rows = DETAIL_ROWS.filter(({ name }) => !details || details[name]).slice(0, maxRowCount);
@@ -50,7 +50,7 @@ export function MachineryWidget({
             {state === 'normal' && valueName !== undefined && (
               <Badge label={valueName} tone={getMachineryTone(valueName)} className="max-w-[60%]" />
             )}
-            <StateBadge state={state} lastReceivedAtMs={reading.lastReceivedAtMs} />
+            <StateBadge state={state} lastReceivedAtMs={status.lastReceivedAtMs} />
           </View>
           {subtitle !== '' && (
             <Text variant="secondary" color="foreground-muted" numberOfLines={1}>
@@ -66,7 +66,7 @@ export function MachineryWidget({
           </Text>
           <Text
             font={font}
-            color={details && !reading.isStale ? 'foreground' : 'stale'}
+            color={details && !status.isStale ? 'foreground' : 'stale'}
             numberOfLines={1}
             className="flex-1 text-right text-[14px] leading-[20px]"
           >

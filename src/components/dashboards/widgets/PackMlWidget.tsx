@@ -15,9 +15,10 @@ import { NO_VALUE_TEXT } from '@/models/values/formatValue';
 import { getPackMlTone } from './machineStateTones';
 import { WidgetCard } from './WidgetCard';
 import type { LiveWidgetProps } from './widgetProps';
-import { formatReading, hasBadStatus } from './widgetState';
+import { getBadStatusName } from './widgetState';
 
-const MIN_WIDE_CARD_WIDTH = 280;
+const MIN_WIDTH_FOR_MODE = 260;
+const MIN_WIDTH_FOR_LARGE_BADGE = 335;
 
 const TONE_ICONS = {
   success: Play,
@@ -30,37 +31,37 @@ const TONE_ICONS = {
 const stateStyles = tv({
   slots: { badge: 'max-w-full flex-row items-center rounded-xl', text: 'shrink' },
   variants: {
-    isWide: {
+    isLarge: {
       true: { badge: 'gap-2.5 px-4 py-2', text: 'text-[24px]' },
-      false: { badge: 'gap-1.5 px-2 py-1', text: 'text-[15px]' },
+      false: { badge: 'gap-1.5 px-2.5 py-1.5', text: 'text-[16px]' },
     },
   },
 });
 
 export function PackMlWidget(props: LiveWidgetProps): ReactElement {
-  const { reading, width, fontScale } = props;
-  const { valueName, nameChangeTimeMs, details, isStale } = reading;
+  const { status, width, fontScale } = props;
+  const { valueName, nameChangeTimeMs, details, isStale } = status;
   const tone = isStale ? 'neutral' : getPackMlTone(valueName);
-  const isWide = width >= MIN_WIDE_CARD_WIDTH * fontScale;
-  const styles = stateStyles({ isWide });
+  const isLarge = width >= MIN_WIDTH_FOR_LARGE_BADGE * fontScale;
+  const styles = stateStyles({ isLarge });
   const startText = nameChangeTimeMs ? `since ${formatTime(nameChangeTimeMs)}` : undefined;
-  const footnote = hasBadStatus(reading) ? formatReading(reading, 0) : startText;
+  const footnote = getBadStatusName(status) ?? startText;
 
   return (
     <WidgetCard {...props}>
       <View className="flex-row items-center gap-2">
         <View className={styles.badge({ className: TONE_TINT_CLASSES[tone] })}>
-          <Icon icon={TONE_ICONS[tone]} color={TONE_COLORS[tone]} size={isWide ? 22 : 16} />
+          <Icon icon={TONE_ICONS[tone]} color={TONE_COLORS[tone]} size={isLarge ? 22 : 16} />
           <Text
             variant="title"
             color={TONE_COLORS[tone]}
             numberOfLines={1}
             className={styles.text()}
           >
-            {valueName ?? (reading.dataValue ? 'Unknown' : NO_VALUE_TEXT)}
+            {valueName ?? (status.statusCode === null ? NO_VALUE_TEXT : 'Unknown')}
           </Text>
         </View>
-        {isWide && (
+        {width >= MIN_WIDTH_FOR_MODE * fontScale && (
           <View className="flex-1">
             {details?.mode !== undefined && (
               <Text

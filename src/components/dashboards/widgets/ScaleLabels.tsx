@@ -6,6 +6,21 @@ import { formatLimit, type Scale } from '@/models/dashboards/widgetScale';
 
 export const SCALE_LABEL_HEIGHT = 16;
 
+export const LimitLabel = memo(function LimitLabel({ limit }: { limit: number }): ReactElement {
+  return (
+    <Text
+      variant="caption"
+      font="mono"
+      color="foreground-muted"
+      numberOfLines={1}
+      className="shrink text-[11px]"
+    >
+      {formatLimit(limit)}
+    </Text>
+  );
+});
+
+/** The limits below the ends of a gauge or bar. */
 export const ScaleLabels = memo(function ScaleLabels({
   min,
   max,
@@ -13,18 +28,8 @@ export const ScaleLabels = memo(function ScaleLabels({
 }: Scale & { width: number }): ReactElement {
   return (
     <View className="flex-row justify-between gap-2 self-center" style={{ width }}>
-      {[min, max].map((limit) => (
-        <Text
-          key={limit}
-          variant="caption"
-          font="mono"
-          color="foreground-muted"
-          numberOfLines={1}
-          className="shrink text-[11px]"
-        >
-          {formatLimit(limit)}
-        </Text>
-      ))}
+      <LimitLabel limit={min} />
+      <LimitLabel limit={max} />
     </View>
   );
 });

@@ -6,6 +6,7 @@ import Hourglass from 'lucide-react-native/icons/hourglass';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import Unlink from 'lucide-react-native/icons/unlink';
 import { memo, type ReactElement } from 'react';
+import { View } from 'react-native';
 
 import { StaleBadge } from '@/components/sources/StaleBadge';
 import { Badge } from '@/components/ui/Badge';
@@ -38,7 +39,14 @@ export const StateBadge = memo(function StateBadge({
 }: StateBadgeProps): ReactElement | null {
   if (state === 'normal') return null;
   const { icon, tone } = BADGE_STYLES[state];
-  if (isCompact) return <Icon icon={icon} color={TONE_COLORS[tone]} size={15} />;
+  const { label } = WIDGET_STATES[state];
+  if (isCompact) {
+    return (
+      <View role="img" aria-label={label}>
+        <Icon icon={icon} color={TONE_COLORS[tone]} size={15} />
+      </View>
+    );
+  }
   if (state === 'stale') return <StaleBadge lastReceivedAtMs={lastReceivedAtMs} />;
-  return <Badge label={WIDGET_STATES[state].label} icon={icon} tone={tone} />;
+  return <Badge label={label} icon={icon} tone={tone} />;
 });

@@ -3,11 +3,11 @@ import { View } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
-import type { WidgetReading } from '@/stores/nodeWidgetStore';
+import type { WidgetStatus } from '@/stores/nodeWidgetStore';
 
 import { StateBadge } from './StateBadge';
 import { getHeaderHeight, type WidgetProps } from './widgetProps';
-import { formatReading, getUnit, getWidgetState, hasLiveAlarm, WIDGET_STATES } from './widgetState';
+import { getWidgetState, hasLiveAlarm } from './widgetState';
 
 /** Below this width, the text of a badge would leave no room for the label. */
 const MIN_BADGE_TEXT_WIDTH = 160;
@@ -26,22 +26,9 @@ const WidgetLabel = memo(function WidgetLabel({ label }: { label: string }): Rea
   );
 });
 
-/** Returns text such as `Temp, 85.0 °C, High`. */
-function getAccessibilityLabel(widget: WidgetProps['widget'], reading: WidgetReading): string {
-  const state = getWidgetState(reading);
-  const valueText = `${formatReading(reading, widget.decimals)} ${getUnit(widget, reading)}`.trim();
-  return [
-    widget.label,
-    reading.dataValue && valueText,
-    state !== 'normal' && WIDGET_STATES[state].label,
-  ]
-    .filter(Boolean)
-    .join(', ');
-}
-
 interface WidgetCardProps extends Omit<WidgetProps, 'thresholds'>, PropsWithChildren {
   /** `null` for a widget without a value of its own. */
-  reading: WidgetReading | null;
+  status: WidgetStatus | null;
   /** Shown at the end of the header. */
   accessory?: ReactNode;
 }
@@ -49,7 +36,7 @@ interface WidgetCardProps extends Omit<WidgetProps, 'thresholds'>, PropsWithChil
 /** The surface of a widget, with its label and state. It is red during a live alarm. */
 export function WidgetCard({
   widget,
-  reading,
+  status,
   width,
   height,
   fontScale,
@@ -59,8 +46,7 @@ export function WidgetCard({
   return (
     <Card
       testID={`widget-${widget.label}`}
-      aria-label={reading ? getAccessibilityLabel(widget, reading) : undefined}
-      tone={hasLiveAlarm(reading) ? 'danger' : 'neutral'}
+      tone={hasLiveAlarm(status) ? 'danger' : 'neutral'}
       className="px-3 py-2"
       style={{ width, height }}
     >
@@ -69,10 +55,10 @@ export function WidgetCard({
         style={{ height: getHeaderHeight(fontScale) }}
       >
         <WidgetLabel label={widget.label} />
-        {reading && (
+        {status && (
           <StateBadge
-            state={getWidgetState(reading)}
-            lastReceivedAtMs={reading.lastReceivedAtMs}
+            state={getWidgetState(status)}
+            lastReceivedAtMs={status.lastReceivedAtMs}
             isCompact={width < MIN_BADGE_TEXT_WIDTH * fontScale}
           />
         )}

@@ -1,9 +1,9 @@
 import { type ComponentType, memo, type ReactElement } from 'react';
 
 import { Text } from '@/components/ui/Text';
-import { useBindingThresholds, useWidgetReading } from '@/hooks/useWidgetData';
+import { useBindingThresholds, useWidgetStatus } from '@/hooks/useWidgetData';
 import type { WidgetType } from '@/models/records/dashboard';
-import { MISSING_READING } from '@/stores/nodeWidgetStore';
+import { getWidgetStatus, MISSING_READING } from '@/stores/nodeWidgetStore';
 
 import { BarWidget } from './BarWidget';
 import { EventLogWidget } from './EventLogWidget';
@@ -28,7 +28,7 @@ const WIDGET_COMPONENTS: Record<WidgetType, ComponentType<LiveWidgetProps>> = {
 function MissingWidget(props: Omit<WidgetProps, 'thresholds'>): ReactElement {
   const targetName = props.widget.binding?.kind === 'node' ? 'Node' : 'Field';
   return (
-    <WidgetCard {...props} reading={MISSING_READING}>
+    <WidgetCard {...props} status={getWidgetStatus(MISSING_READING)}>
       <Text variant="caption" color="foreground-muted" numberOfLines={2}>
         {targetName} not found. Tap to choose another.
       </Text>
@@ -37,19 +37,19 @@ function MissingWidget(props: Omit<WidgetProps, 'thresholds'>): ReactElement {
 }
 
 export function WidgetContent(props: LiveWidgetProps): ReactElement {
-  const Component = props.reading.isMissing ? MissingWidget : WIDGET_COMPONENTS[props.widget.type];
+  const Component = props.status.isMissing ? MissingWidget : WIDGET_COMPONENTS[props.widget.type];
   return <Component {...props} />;
 }
 
-/** A stored widget. It renders again only when its record, its size or its own data changes. */
+/** A stored widget. It renders again only when its record, its size or its status changes. */
 export const WidgetView = memo(function WidgetView(
   props: Omit<WidgetProps, 'thresholds'>,
 ): ReactElement {
   const { binding, type } = props.widget;
   const thresholds = useBindingThresholds(binding);
-  const reading = useWidgetReading(props.widget);
+  const status = useWidgetStatus(props.widget);
   if (thresholds === null || (binding === null && type !== 'eventLog')) {
     return <MissingWidget {...props} />;
   }
-  return <WidgetContent {...props} thresholds={thresholds} reading={reading} />;
+  return <WidgetContent {...props} thresholds={thresholds} status={status} />;
 });

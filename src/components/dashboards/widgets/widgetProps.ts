@@ -1,7 +1,7 @@
 import type { Size } from '@/models/dashboards/gridMetrics';
 import type { Thresholds } from '@/models/records/common';
 import type { Widget, WidgetSettings } from '@/models/records/dashboard';
-import type { WidgetReading } from '@/stores/nodeWidgetStore';
+import type { WidgetStatus } from '@/stores/nodeWidgetStore';
 
 /** The padding and the border of `WidgetCard`, on one side. */
 const HORIZONTAL_INSET = 13;
@@ -19,7 +19,7 @@ export interface WidgetProps extends WidgetSize {
 }
 
 export interface LiveWidgetProps extends WidgetProps {
-  reading: WidgetReading;
+  status: WidgetStatus;
 }
 
 export function getHeaderHeight(fontScale: number): number {

@@ -1,7 +1,5 @@
-import { formatWidgetValue } from '@/models/dashboards/widgetValue';
-import { NO_VALUE_TEXT } from '@/models/values/formatValue';
 import { getStatusName, isBadStatus, isGoodStatus } from '@/opcua/statusCodes';
-import type { WidgetReading } from '@/stores/nodeWidgetStore';
+import type { WidgetStatus } from '@/stores/nodeWidgetStore';
 
 /** `fillColor` is the colour of an arc, a bar or a line. */
 export const WIDGET_STATES = {
@@ -15,40 +13,29 @@ export const WIDGET_STATES = {
   normal: { label: 'Normal', textColor: 'foreground', fillColor: 'chart-series' },
 } as const;
 
+/** The unfilled part of a scale. It is translucent, so that it also shows on a tinted card. */
+export const TRACK_PAINT = { color: 'stale', fillOpacity: 0.24 } as const;
+
 export type WidgetState = keyof typeof WIDGET_STATES;
 
 /** Returns the first state of `WIDGET_STATES` that applies. */
-export function getWidgetState(reading: WidgetReading): WidgetState {
-  const { dataValue, alarmState } = reading;
-  if (reading.isMissing) return 'missing';
-  if (dataValue === null) return 'waiting';
-  if (reading.isStale) return 'stale';
-  if (isBadStatus(dataValue.statusCode)) return 'bad';
+export function getWidgetState(status: WidgetStatus): WidgetState {
+  const { statusCode, alarmState } = status;
+  if (status.isMissing) return 'missing';
+  if (statusCode === null) return 'waiting';
+  if (status.isStale) return 'stale';
+  if (isBadStatus(statusCode)) return 'bad';
   if (alarmState !== 'normal') return alarmState;
-  return isGoodStatus(dataValue.statusCode) ? 'normal' : 'uncertain';
+  return isGoodStatus(statusCode) ? 'normal' : 'uncertain';
 }
 
-export function hasBadStatus({ dataValue }: WidgetReading): boolean {
-  return dataValue !== null && isBadStatus(dataValue.statusCode);
+/** Returns `undefined` unless the status is Bad. */
+export function getBadStatusName({ statusCode }: WidgetStatus): string | undefined {
+  return statusCode !== null && isBadStatus(statusCode) ? getStatusName(statusCode) : undefined;
 }
 
-/** The name of a Bad status replaces the value, which is then meaningless. */
-export function formatReading(
-  reading: WidgetReading,
-  decimals: number,
-  maxLength?: number,
-): string {
-  const { dataValue, valueName } = reading;
-  if (dataValue === null) return NO_VALUE_TEXT;
-  if (hasBadStatus(reading)) return getStatusName(dataValue.statusCode);
-  return valueName ?? formatWidgetValue(dataValue, decimals, maxLength);
-}
-
-/** Returns an empty string when there is no value that the unit could apply to. */
-export function getUnit({ unit = '' }: { unit?: string }, reading: WidgetReading): string {
-  return reading.dataValue === null || hasBadStatus(reading) ? '' : unit;
-}
-
-export function hasLiveAlarm(reading: WidgetReading | null | undefined): boolean {
-  return reading ? reading.alarmState !== 'normal' && !reading.isStale : false;
+export function hasLiveAlarm(
+  status?: Pick<WidgetStatus, 'alarmState' | 'isStale'> | null,
+): boolean {
+  return status ? status.alarmState !== 'normal' && !status.isStale : false;
 }

@@ -18,7 +18,7 @@ export interface ConnectionState {
   session: ServerSession | null;
 }
 
-export interface ConnectionsState {
+interface ConnectionsState {
   /** Keyed by server id. A server without an entry is disconnected. */
   connections: Record<string, ConnectionState | undefined>;
 }

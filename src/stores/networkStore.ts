@@ -2,7 +2,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { NetworkInterface } from '@/platform/network';
 
-export interface NetworkState {
+interface NetworkState {
   /** Replaced only when its content changes. */
   interfaces: NetworkInterface[];
 }

@@ -31,7 +31,7 @@ export type PasswordPrompt = PromptOf<'password', LoginRequest, string>;
 export type UnencryptedPasswordPrompt = PromptOf<'unencryptedPassword', LoginRequest, true>;
 export type Prompt = TrustPrompt | PasswordPrompt | UnencryptedPasswordPrompt;
 
-export interface PromptState {
+interface PromptState {
   /** Oldest first. Only the first is shown. */
   prompts: Prompt[];
 }

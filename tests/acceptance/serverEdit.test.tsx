@@ -52,7 +52,6 @@ it.each([
   ['Endpoint URL', 'http://192.168.0.1', 'The address must start with opc.tcp://'],
   ['Endpoint URL', 'opc.tcp://192.168.0.1:65536', 'The port must be a number from 1 to 65535.'],
   ['Name', ' ', 'Enter a name'],
-  ['Username', '', 'Enter a username'],
   ['Poll interval', '249', 'Enter a whole number from 250 to 60000'],
 ])('refuses the %s "%s"', async (label, text, expectedMessage) => {
   const { getSavedServer } = await renderForm(USERNAME_LOGIN);
@@ -63,6 +62,16 @@ it.each([
 
   expect(screen.getByText(expectedMessage)).toBeVisible();
   expect(getSavedServer()).toEqual(previousServer);
+});
+
+it('reports a missing username together with a missing address', async () => {
+  await renderForm();
+
+  await pressControl('Username', 'radio');
+  await pressControl('Save');
+
+  expect(screen.getByText('Enter a username')).toBeVisible();
+  expect(screen.getByText('Enter a host name or IP address.')).toBeVisible();
 });
 
 describe('Get endpoints', () => {

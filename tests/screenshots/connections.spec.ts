@@ -1,5 +1,8 @@
 import type { Page } from '@playwright/test';
 
+import { UserTokenType } from '@/opcua/generated/enumerations';
+import { StatusCodes } from '@/opcua/generated/StatusCodes';
+
 import { FAKE_ETHERNET_INTERFACE } from '../../dev/fakes/FakeNetwork';
 import { TEST_LOGIN } from '../../dev/simulator/logins';
 import { captureScreenshots } from '../e2e/support/captureScreenshots';
@@ -7,6 +10,8 @@ import { fillField, pressButton, seedServer } from '../e2e/support/connections';
 import { expect, test } from '../e2e/support/fixtures';
 import { FIXTURE_PASSPHRASE, getCertificateFixturePath } from '../support/certificateFixtures';
 import { createTestTrustedServer, USERNAME_LOGIN } from '../support/connectionFixtures';
+import { FaultProxy } from '../support/FaultProxy';
+import { ScriptedServer } from '../support/scriptedServer/ScriptedServer';
 import { startSimulator } from '../support/startSimulator';
 import { ENCRYPTED } from '../support/testClient';
 
@@ -53,6 +58,22 @@ test('new server', async ({ page, preview, simulator }) => {
   await captureState(page, 'no-interface', 'No network interface');
   await preview.setInterfaces([{ ...FAKE_ETHERNET_INTERFACE, addresses: [] }]);
   await captureState(page, 'no-address', 'The adapter has no address');
+});
+
+test('imported server', async ({ page, preview, simulator }) => {
+  const proxy = await FaultProxy.start(simulator.port);
+  try {
+    proxy.dropTraffic();
+    await seedServer(preview, { endpointUrl: proxy.endpointUrl, requiresManualConnect: true });
+    await page.goto('/server/server-1/browser');
+    await captureState(page, 'placeholder-imported', 'This server was imported');
+    await pressButton(page, 'Connect');
+    await captureState(page, 'placeholder-connecting', 'Connecting');
+    await page.goto('/table/table-1');
+    await captureState(page, 'banner-timeout', 'The server stopped answering');
+  } finally {
+    await proxy.stop();
+  }
 });
 
 test('changed certificate', async ({ page, preview, simulator: { endpointUrl } }) => {
@@ -110,6 +131,29 @@ test('refusals', async ({ page, preview }) => {
   await pressButton(page, 'Edit server');
   await pressButton(page, 'Get endpoints');
   await captureState(page, 'server-endpoints-failure', 'refused the connection');
+});
+
+test('unencrypted password and wrong clock', async ({ page, preview }) => {
+  const server = await ScriptedServer.start({
+    userTokenPolicies: [
+      { policyId: 'plain', tokenType: UserTokenType.UserName, securityPolicyUri: null },
+    ],
+    clockOffsetMs: Date.UTC(2012, 0, 1) - Date.now(),
+    handlers: {
+      CreateSession: ({ sendFault }) => sendFault(StatusCodes.BadCertificateTimeInvalid),
+    },
+  });
+  try {
+    await seedServer(preview, { endpointUrl: server.endpointUrl, ...USERNAME_LOGIN });
+    await page.goto(CONNECTION_URL);
+    await pressButton(page, 'Connect');
+    await pressButton(page, 'Trust');
+    await captureState(page, 'prompt-unencrypted-password', 'Send unencrypted');
+    await pressButton(page, 'Send unencrypted');
+    await captureState(page, 'wrong-clock', "The PLC's clock is wrong");
+  } finally {
+    await server.stop();
+  }
 });
 
 test('wrong login', async ({ page, preview, simulator: { endpointUrl } }) => {

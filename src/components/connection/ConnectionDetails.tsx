@@ -12,10 +12,14 @@ import { useSettings } from '@/hooks/useSettings';
 import { formatTime } from '@/lib/formatTime';
 import { describeFailure } from '@/models/connection/describeFailure';
 import { formatClockOffset, isClockOffsetLarge } from '@/models/connection/formatClockOffset';
+import { selectInterface } from '@/models/connection/interfaceChoice';
 import { getDisplayAddress, INTERFACE_LABELS } from '@/models/connection/interfaceLabels';
 import { AUTH_TYPE_LABELS, formatSecurity } from '@/models/connection/securityLabels';
+import { getTrustKey } from '@/models/connection/trust';
 import type { Server } from '@/models/records/server';
 import { needsApplicationCredentials } from '@/opcua/connectionTypes';
+import { parseEndpointUrl } from '@/opcua/endpointUrl';
+import type { NetworkInterface } from '@/platform/network';
 import type { ConnectionState } from '@/stores/connectionStore';
 
 import { CONNECTION_STATUSES } from './useConnectionStatus';
@@ -25,20 +29,33 @@ interface DetailsProps {
   connection: ConnectionState;
 }
 
-function RouteRows({
-  server,
-  connection: { networkInterface, session },
-}: DetailsProps): ReactElement {
+/** Returns the interface that Connect would use. */
+function predictInterface(
+  interfaces: NetworkInterface[],
+  { endpointUrl }: Server,
+): NetworkInterface | null {
+  const validUrl = getTrustKey(endpointUrl);
+  return validUrl === null ? null : selectInterface(interfaces, parseEndpointUrl(validUrl).host);
+}
+
+function RouteRows({ server, connection }: DetailsProps): ReactElement {
   const { securityPolicy, messageMode, authType, username } = server;
+  const { state, lastError, session } = connection;
+  const interfaces = useNetworkInterfaces();
+  const networkInterface =
+    state === 'disconnected' || (!session && lastError?.reason === 'noAddress')
+      ? predictInterface(interfaces, server)
+      : connection.networkInterface;
   const localAddress =
     session?.info.localAddress ?? (networkInterface && getDisplayAddress(networkInterface));
   return (
     <RowGroup>
       <DetailRow label="Address" value={server.endpointUrl} isMono />
-      {networkInterface && (
-        <DetailRow label="Interface" value={INTERFACE_LABELS[networkInterface.type]} />
-      )}
-      {localAddress !== null && <DetailRow label="Local IP" value={localAddress} isMono />}
+      <DetailRow
+        label="Interface"
+        value={networkInterface ? INTERFACE_LABELS[networkInterface.type] : 'None'}
+      />
+      <DetailRow label="Local IP" value={localAddress ?? 'None'} isMono={localAddress !== null} />
       <DetailRow
         label="Security"
         value={formatSecurity(securityPolicy, messageMode)}

@@ -46,8 +46,8 @@ export function ConnectionPlaceholder({
       title={description?.title ?? 'Not connected'}
       message={description?.remedy ?? disconnectedMessage}
     >
-      <ConnectButton serverId={serverId} />
-      <Button label="Connection details" variant="outline" onPress={openDetails} />
+      {description && <Button label="Connection details" onPress={openDetails} />}
+      <ConnectButton serverId={serverId} variant={description ? 'outline' : 'primary'} />
     </EmptyState>
   );
 }

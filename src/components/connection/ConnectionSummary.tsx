@@ -4,6 +4,7 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Unplug from 'lucide-react-native/icons/unplug';
 import type { ReactElement } from 'react';
 
+import { Thumbprint } from '@/components/certificates/Thumbprint';
 import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
 import { useConnectionState } from '@/hooks/useConnectionState';
@@ -51,6 +52,7 @@ function ConnectedNotice({ server: { messageMode } }: { server: Server }): React
 export function ConnectionSummary({ server }: { server: Server }): ReactElement {
   const { state, lastError } = useConnectionState(server.id);
   const description = useFailureDescription(server.id);
+  const clientCertificate = useSettings((settings) => settings.clientCertificate);
 
   if (state === 'connected') return <ConnectedNotice server={server} />;
   if (state === 'disconnected') {
@@ -78,8 +80,11 @@ export function ConnectionSummary({ server }: { server: Server }): ReactElement 
             {getStatusName(lastError.statusCode)}
           </Text>
         )}
+        {description.action === 'shareClientCertificate' && clientCertificate && (
+          <Thumbprint label="This app's thumbprint" thumbprint={clientCertificate.thumbprint} />
+        )}
       </Notice>
-      {lastError.stage && <ConnectStages failedStage={lastError.stage} />}
+      {lastError.stage && <ConnectStages failedStage={description.stage ?? lastError.stage} />}
     </>
   );
 }

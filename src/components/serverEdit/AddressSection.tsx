@@ -32,7 +32,8 @@ export function AddressSection({ form }: { form: ServerForm }): ReactElement {
   // Editing the address abandons the request, so a typing error does not cost a timeout.
   const discovery = latestDiscovery?.endpointUrl === typedUrl ? latestDiscovery : null;
   const { endpoints, failure } = discovery?.result ?? {};
-  const description = failure && describeFailure({ failure, server: form.getValues(), interfaces });
+  const server = { ...form.getValues(), endpointUrl: typedUrl };
+  const description = failure && describeFailure({ failure, server, interfaces });
 
   async function discoverEndpoints(): Promise<void> {
     if (!(await form.trigger('endpointUrl', { shouldFocus: true }))) return;

@@ -1,13 +1,19 @@
+import { router } from 'expo-router';
+import FileKey from 'lucide-react-native/icons/file-key';
 import LockOpen from 'lucide-react-native/icons/lock-open';
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 
 import { Field } from '@/components/ui/Field';
+import { ListRow } from '@/components/ui/ListRow';
 import { Notice } from '@/components/ui/Notice';
 import type { Option } from '@/components/ui/OptionSheet';
+import { RowGroup } from '@/components/ui/RowGroup';
 import { Section } from '@/components/ui/Section';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { SelectField } from '@/components/ui/SelectField';
+import { useSettings } from '@/hooks/useSettings';
+import { formatDate } from '@/lib/formatTime';
 import { MESSAGE_MODE_LABELS, NO_SECURITY_DESCRIPTION } from '@/models/connection/securityLabels';
 import type { SecurityPolicy } from '@/opcua/connectionTypes';
 
@@ -30,6 +36,22 @@ const MODE_OPTIONS = (['SignAndEncrypt', 'Sign'] as const).map((value) => ({
   value,
   label: MESSAGE_MODE_LABELS[value],
 }));
+
+function ClientCertificateRow(): ReactElement {
+  const validTo = useSettings((settings) => settings.clientCertificate?.validTo);
+  return (
+    <RowGroup>
+      <ListRow
+        title="Client certificate"
+        subtitle={
+          validTo ? `Valid until ${formatDate(validTo)}` : 'Created at the first connection'
+        }
+        icon={FileKey}
+        onPress={() => router.navigate('/settings/certificate')}
+      />
+    </RowGroup>
+  );
+}
 
 export function SecuritySection({ form: { control } }: { form: ServerForm }): ReactElement {
   const policyField = useController({ control, name: 'securityPolicy' }).field;
@@ -64,6 +86,7 @@ export function SecuritySection({ form: { control } }: { form: ServerForm }): Re
           />
         </Field>
       )}
+      {policyField.value !== 'None' && <ClientCertificateRow />}
     </Section>
   );
 }

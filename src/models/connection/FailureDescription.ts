@@ -1,4 +1,5 @@
 import type { Server } from '@/models/records/server';
+import type { ConnectStage } from '@/opcua/errors';
 import type { NetworkInterface } from '@/platform/network';
 
 import type { ConnectionFailure } from './ConnectionFailure';
@@ -12,6 +13,8 @@ export interface FailureDescription {
   title: string;
   remedy: string;
   action?: RemedyAction;
+  /** Set when the cause is in an earlier stage than the one that failed. */
+  stage?: ConnectStage;
 }
 
 export interface FailureContext {

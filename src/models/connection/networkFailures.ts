@@ -44,14 +44,14 @@ function describeAddressing({ server, interfaces }: FailureContext): FailureDesc
 
 function describeUnreachableHost(context: FailureContext): FailureDescription {
   const { host } = parseEndpointUrl(context.server.endpointUrl);
-  return (
-    describeAddressing(context) ?? {
-      title: `No answer from ${host}`,
-      remedy:
-        'Check the address, the cable and that the PLC is powered. On an iPhone, PanelProbe also needs Local Network access in the system settings.',
-      action: 'editServer',
-    }
-  );
+  const addressing = describeAddressing(context);
+  if (addressing) return { ...addressing, stage: 'network' };
+  return {
+    title: `No answer from ${host}`,
+    remedy:
+      'Check the address, the cable and that the PLC is powered. On an iPhone, PanelProbe also needs Local Network access in the system settings.',
+    action: 'editServer',
+  };
 }
 
 /** The failures of the link, the network and the TCP connection. */
@@ -68,7 +68,7 @@ export const NETWORK_FAILURES = {
   interfaceDown: () => ({
     title: 'Network link lost',
     remedy:
-      'Plug the adapter back in, or rejoin the Wi-Fi. The app does not move to another network by itself, because another PLC may have the same address there.',
+      'Plug the adapter back in, or rejoin the Wi-Fi. Another PLC may have the same address on another network, so to change network, disconnect and connect again.',
   }),
   noAddress: () => NO_ADDRESS,
   hostNotFound: ({ server }) => ({

@@ -87,7 +87,7 @@ describe('a missing password', () => {
 
     await answerPrompt(TEST_LOGIN.password);
 
-    expect([...platform.secrets.entries]).toEqual([[getServer().passwordRef, TEST_LOGIN.password]]);
+    expect(platform.secrets.entries.get(getServer().passwordRef ?? '')).toBe(TEST_LOGIN.password);
     expect([...platform.storage.entries.values()].join()).not.toContain(TEST_LOGIN.password);
   });
 
@@ -132,7 +132,7 @@ describe('an unencrypted password', () => {
 });
 
 describe('certificates', () => {
-  it('generates no client certificate for policy None', async () => {
+  it('generates no client certificate for an anonymous login with policy None', async () => {
     const app = await startApp();
 
     await app.requestConnection();

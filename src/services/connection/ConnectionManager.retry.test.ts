@@ -111,6 +111,16 @@ describe('link', () => {
     expect(app.getConnectCount()).toBe(1);
   });
 
+  it('does not move to Wi-Fi when the login is edited while the adapter is unplugged', async () => {
+    const app = await startConnectedApp();
+    app.platform.network.unplugInterface();
+    await flushPromises();
+
+    await app.updateServer({ authType: 'certificate' });
+
+    expect(app.getConnection().lastError?.reason).toBe('interfaceDown');
+  });
+
   it('moves to Wi-Fi after Disconnect and Connect', async () => {
     const app = await startConnectedApp();
     app.platform.network.unplugInterface();

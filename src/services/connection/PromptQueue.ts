@@ -16,21 +16,24 @@ export class PromptQueue {
   private nextPromptId = 0;
 
   async askTrust(request: TrustRequest, signal: AbortSignal): Promise<boolean> {
-    const answer = await this.ask<true>((base) => ({ ...base, kind: 'trust', request }), signal);
+    const answer = await this.enqueuePrompt<true>(
+      (base) => ({ ...base, kind: 'trust', request }),
+      signal,
+    );
     return answer !== null;
   }
 
   askPassword(request: LoginRequest, signal: AbortSignal): Promise<string | null> {
-    return this.ask<string>((base) => ({ ...base, kind: 'password', request }), signal);
+    return this.enqueuePrompt<string>((base) => ({ ...base, kind: 'password', request }), signal);
   }
 
   async askUnencryptedPassword(request: LoginRequest, signal: AbortSignal): Promise<boolean> {
     const kind = 'unencryptedPassword';
-    const answer = await this.ask<true>((base) => ({ ...base, kind, request }), signal);
+    const answer = await this.enqueuePrompt<true>((base) => ({ ...base, kind, request }), signal);
     return answer !== null;
   }
 
-  private ask<Answer>(
+  private enqueuePrompt<Answer>(
     createPrompt: CreatePrompt<Answer>,
     signal: AbortSignal,
   ): Promise<Answer | null> {

@@ -77,6 +77,7 @@ export class ServerConnection {
     const previousServer = this.server;
     const { state } = this.current;
     this.server = server;
+    if (server.endpointUrl !== previousServer.endpointUrl) this.sessionInterface = null;
     if (state !== 'disconnected' && hasConnectionChanges(previousServer, server)) {
       this.restart();
     } else if (state === 'reconnecting' && !server.autoReconnect) {
@@ -93,14 +94,14 @@ export class ServerConnection {
   handleTrustChange(hasModeChanged: boolean): void {
     const { state, session, lastError } = this.current;
     const { serverCertificate } = this.promptedFailure ?? session?.info ?? lastError ?? {};
-    const decide = (): TrustDecision =>
+    const getDecision = (): TrustDecision =>
       decideServerTrust(this.context, this.server, serverCertificate);
     if (this.promptedFailure?.reason === 'serverCertificateUntrusted') {
-      if (decide() !== 'ask') this.startAttempt();
+      if (getDecision() !== 'ask') this.startAttempt();
     } else if (state === 'rejected') {
-      if (decide() !== 'reject') this.close();
+      if (getDecision() !== 'reject') this.close();
     } else if (state === 'connected') {
-      if (decide() === 'accept') return;
+      if (getDecision() === 'accept') return;
       // A user who has just deleted the trust record is not asked to create it again.
       if (hasModeChanged) this.restart();
       else this.close();
@@ -147,7 +148,6 @@ export class ServerConnection {
   }
 
   private closeSession(): void {
-    this.sessionInterface = null;
     this.pendingDisconnect = Promise.all([this.pendingDisconnect, this.client.disconnect()]);
   }
 
@@ -202,7 +202,7 @@ export class ServerConnection {
     const prompt = FAILURE_PROMPTS[failure.reason];
     const isRetryable = isRetryableFailure(failure, this.server.authType);
     if (prompt) {
-      this.startPrompt(prompt, failure);
+      void this.runPrompt(prompt, failure);
     } else if (isRetryable && this.server.autoReconnect) {
       this.startRetryDelay(failure);
     } else {
@@ -222,15 +222,16 @@ export class ServerConnection {
     signal.addEventListener('abort', () => clearTimeout(timer));
   }
 
-  private startPrompt(prompt: FailurePrompt, failure: ConnectionFailure): void {
+  /** Saving an answer changes a record, and that change starts the next attempt. */
+  private async runPrompt(prompt: FailurePrompt, failure: ConnectionFailure): Promise<void> {
     const signal = this.startStep({ state: 'connecting' });
     this.promptedFailure = failure;
-    prompt(this.context, { server: this.server, failure, signal }).then(
-      // Saving an answer changes a record, and that change starts the next attempt.
-      (isAnswered) => !isAnswered && !signal.aborted && this.disconnect(),
-      (error: unknown) =>
-        !signal.aborted &&
-        this.handleFailure(createLocalFailure('credentialsUnavailable', String(error))),
-    );
+    try {
+      const isAnswered = await prompt(this.context, { server: this.server, failure, signal });
+      if (!isAnswered && !signal.aborted) this.disconnect();
+    } catch (error) {
+      if (signal.aborted) return;
+      this.handleFailure(createLocalFailure('credentialsUnavailable', String(error)));
+    }
   }
 }

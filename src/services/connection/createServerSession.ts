@@ -1,6 +1,7 @@
 import type { ServerSession } from '@/models/connection/ServerSession';
 import type { SessionInfo } from '@/opcua/connectionTypes';
 import { DataTypeCatalog } from '@/opcua/dataTypes/DataTypeCatalog';
+import { delegateServices } from '@/opcua/delegateServices';
 import { NotConnectedError } from '@/opcua/errors';
 import type { OpcUaServices } from '@/opcua/OpcUaClient';
 
@@ -16,17 +17,6 @@ export function createServerSession(
     return services;
   }
 
-  const client: OpcUaServices = {
-    browse: async (items) => getServices().browse(items),
-    translateBrowsePaths: async (items) => getServices().translateBrowsePaths(items),
-    read: async (items) => getServices().read(items),
-    write: async (item) => getServices().write(item),
-    call: async (methodCall) => getServices().call(methodCall),
-    readHistory: async (query) => getServices().readHistory(query),
-    subscribeToEvents: async (notifierId, listener) =>
-      getServices().subscribeToEvents(notifierId, listener),
-    acknowledgeCondition: async (action) => getServices().acknowledgeCondition(action),
-    confirmCondition: async (action) => getServices().confirmCondition(action),
-  };
+  const client = delegateServices(getServices);
   return { serverId, client, info, dataTypes: new DataTypeCatalog(client) };
 }

@@ -1,4 +1,3 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { Stack } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactElement } from 'react';
@@ -8,6 +7,8 @@ import { ConnectionPrompts } from '@/components/connection/prompts/ConnectionPro
 import { AppBanners } from '@/components/layout/AppBanners';
 import { AppLoader } from '@/components/layout/AppLoader';
 import { AppStack } from '@/components/layout/AppStack';
+import { NavigationThemeProvider } from '@/components/layout/NavigationThemeProvider';
+import { SheetProvider } from '@/components/ui/SheetProvider';
 import { ToastProvider } from '@/components/ui/ToastProvider';
 
 export { AppErrorBoundary as ErrorBoundary } from '@/components/layout/AppErrorBoundary';
@@ -17,17 +18,19 @@ export default function RootLayout(): ReactElement {
     <AppLoader>
       <StatusBar style="auto" />
       <ToastProvider>
-        <BottomSheetModalProvider>
+        <SheetProvider>
           <View className="flex-1 bg-background pt-safe pr-safe pl-safe">
             <AppBanners />
-            <AppStack>
-              <Stack.Screen name="index" />
-              {/* A native modal would cover the banners and the sheets, so only the animation is modal. */}
-              <Stack.Screen name="settings" options={{ animation: 'slide_from_bottom' }} />
-            </AppStack>
+            <NavigationThemeProvider>
+              <AppStack>
+                <Stack.Screen name="index" />
+                {/* A native modal would cover the banners and the sheets, so only the animation is modal. */}
+                <Stack.Screen name="settings" options={{ animation: 'slide_from_bottom' }} />
+              </AppStack>
+            </NavigationThemeProvider>
           </View>
           <ConnectionPrompts />
-        </BottomSheetModalProvider>
+        </SheetProvider>
       </ToastProvider>
     </AppLoader>
   );

@@ -7,6 +7,7 @@ import { HapticPressable } from './HapticPressable';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { type Tone, TONE_COLORS, TONE_TINT_CLASSES } from './tone';
+import { useVoiceOverAnnouncement } from './useVoiceOverAnnouncement';
 
 const bannerStyles = tv({
   base: 'flex-row items-center gap-2 px-4',
@@ -23,11 +24,12 @@ interface BannerProps {
 /** A full-width strip for a condition that lasts. */
 export function Banner({ tone, icon, message, action }: BannerProps): ReactElement {
   const color = TONE_COLORS[tone];
+  useVoiceOverAnnouncement(message);
   return (
     <View className={bannerStyles({ tone })}>
       <Icon icon={icon} color={color} size={16} />
       <Text
-        aria-live="polite"
+        accessibilityLiveRegion="polite"
         variant="secondary"
         font="medium"
         color={color}

@@ -5,6 +5,7 @@ import { tv } from 'tailwind-variants';
 
 import { Icon } from './Icon';
 import { Text } from './Text';
+import { useVoiceOverAnnouncement } from './useVoiceOverAnnouncement';
 
 /** The bordered box of a text or select field. */
 export const fieldBoxStyles = tv({
@@ -26,6 +27,7 @@ export interface FieldProps {
 }
 
 export function FieldError({ message }: { message: string }): ReactElement {
+  useVoiceOverAnnouncement(message);
   return (
     <View accessible role="alert" aria-live="polite" className="flex-row gap-1.5">
       <View className="pt-0.5">

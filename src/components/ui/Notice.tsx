@@ -10,6 +10,7 @@ import { Card } from './Card';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { type Tone, TONE_COLORS } from './tone';
+import { useVoiceOverAnnouncement } from './useVoiceOverAnnouncement';
 
 const TONE_ICONS: Record<Tone, LucideIcon> = {
   neutral: Info,
@@ -29,6 +30,7 @@ interface NoticeProps extends PropsWithChildren {
 /** A tinted card that explains a state or an outcome. `children` hold details or buttons. */
 export function Notice({ tone, icon, title, message, children }: NoticeProps): ReactElement {
   const color = tone === 'neutral' ? 'foreground' : TONE_COLORS[tone];
+  useVoiceOverAnnouncement(message === undefined ? title : `${title}. ${message}`);
   return (
     <Card tone={tone} className="gap-3 p-4">
       <View accessible aria-live="polite" className="gap-1.5">

@@ -1,9 +1,9 @@
-import { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { SheetHeader, type SheetHeaderProps } from './SheetHeader';
 import { SheetModal, type SheetModalProps } from './SheetModal';
+import { SheetScrollView } from './SheetScrollView';
 
 /** A titled bottom sheet that is as tall as its content, and scrolls when that overflows. */
 export function Sheet({
@@ -15,10 +15,10 @@ export function Sheet({
 }: SheetModalProps & SheetHeaderProps): ReactElement {
   return (
     <SheetModal isDismissible={isDismissible} onClose={onClose}>
-      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+      <SheetScrollView>
         <SheetHeader title={title} subtitle={subtitle} onClose={onClose} />
         <View className="gap-4 px-5 pb-safe-offset-5">{children}</View>
-      </BottomSheetScrollView>
+      </SheetScrollView>
     </SheetModal>
   );
 }

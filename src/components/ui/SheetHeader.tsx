@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { IconButton } from './IconButton';
 import { Text } from './Text';
+import { useVoiceOverAnnouncement } from './useVoiceOverAnnouncement';
 
 export interface SheetHeaderProps {
   title: string;
@@ -13,6 +14,7 @@ export interface SheetHeaderProps {
 }
 
 export function SheetHeader({ title, subtitle, onClose }: SheetHeaderProps): ReactElement {
+  useVoiceOverAnnouncement(title);
   return (
     <View className="flex-row items-start pr-2 pb-3 pl-5">
       <View className="flex-1 gap-0.5 pt-2">

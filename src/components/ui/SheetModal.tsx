@@ -4,9 +4,11 @@ import {
   type BottomSheetBackgroundProps,
   BottomSheetModal,
 } from '@gorhom/bottom-sheet';
+import { NavigationContext } from 'expo-router/react-navigation';
 import {
   type PropsWithChildren,
   type ReactElement,
+  use,
   useCallback,
   useEffect,
   useEffectEvent,
@@ -16,20 +18,22 @@ import {
 } from 'react';
 import { BackHandler, Keyboard, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { createStore, type StoreApi, useStore } from 'zustand';
+import { createStore } from 'zustand';
 
 import { IsInSheetContext } from './IsInSheetContext';
+import { SHEET_ANIMATION_MS, SheetContainer } from './SheetContainer';
 
 const MAX_SHEET_WIDTH = 600;
 /** Leaves the development-mode banner visible above a full-height sheet. */
 const TOP_MARGIN = 36;
 const FULL_HEIGHT_SNAP_POINTS = ['100%'];
-const ANIMATION_CONFIG = { duration: 240 };
+const ANIMATION_CONFIG = { duration: SHEET_ANIMATION_MS };
+const CLOSED_INDEX = -1;
 
 export interface SheetModalProps extends PropsWithChildren {
   /**
-   * Whether a swipe or a tap on the backdrop closes the sheet. Set it to false while the sheet
-   * holds typed text or a pending command. The Android back button always calls `onClose`.
+   * Whether a swipe, a tap on the backdrop or a navigation closes the sheet. Set it to false while
+   * the sheet holds typed text or a pending command. The Android back button always calls `onClose`.
    */
   isDismissible?: boolean;
   /** Asks the owner to unmount the sheet. */
@@ -47,25 +51,6 @@ function SheetBackground({ style }: BottomSheetBackgroundProps): ReactElement {
 
 function SheetHandle(): ReactElement {
   return <View className="my-2.5 h-1 w-11 self-center rounded-full bg-stale" />;
-}
-
-/** Blocks input to a sheet that is animating out, so that a double tap cannot repeat its action. */
-function SheetContainer({
-  isClosingStore,
-  children,
-}: PropsWithChildren<{ isClosingStore: StoreApi<boolean> }>): ReactElement {
-  const isClosing = useStore(isClosingStore);
-  return (
-    <View
-      role="dialog"
-      aria-modal={!isClosing}
-      aria-hidden={isClosing}
-      className="absolute inset-0"
-    >
-      {children}
-      {isClosing && <View collapsable={false} className="absolute inset-0" />}
-    </View>
-  );
 }
 
 interface SheetLayoutProps {
@@ -87,6 +72,7 @@ export function SheetModal({
   const [isClosingStore] = useState(() => createStore(() => false));
   const insets = useSafeAreaInsets();
   const { width } = useWindowDimensions();
+  const marginHorizontal = Math.max(insets.left, insets.right, (width - MAX_SHEET_WIDTH) / 2);
 
   useLayoutEffect(() => {
     const modal = modalRef.current;
@@ -108,6 +94,13 @@ export function SheetModal({
     return () => subscription.remove();
   }, []);
 
+  // A toast's action or a link can navigate while a sheet is open.
+  const navigation = use(NavigationContext);
+  const handleBlur = useEffectEvent(() => {
+    if (isDismissible) onClose();
+  });
+  useEffect(() => navigation?.addListener('blur', () => handleBlur()), [navigation]);
+
   const renderContainer = useCallback(
     (props: PropsWithChildren) => <SheetContainer isClosingStore={isClosingStore} {...props} />,
     [isClosingStore],
@@ -118,7 +111,7 @@ export function SheetModal({
         {...props}
         accessible={false}
         appearsOnIndex={0}
-        disappearsOnIndex={-1}
+        disappearsOnIndex={CLOSED_INDEX}
         pressBehavior={isDismissible ? 'close' : 'none'}
       />
     ),
@@ -131,6 +124,11 @@ export function SheetModal({
     }
   }
 
+  /** The library omits `onDismiss` when a keyboard or layout change cancels the animation. */
+  function handleAnimate(_fromIndex: number, toIndex: number): void {
+    if (toIndex === CLOSED_INDEX) handleDismiss();
+  }
+
   return (
     <BottomSheetModal
       ref={modalRef}
@@ -139,7 +137,7 @@ export function SheetModal({
       accessibilityLabel={null}
       stackBehavior="push"
       topInset={insets.top + TOP_MARGIN}
-      style={{ marginHorizontal: Math.max(0, (width - MAX_SHEET_WIDTH) / 2) }}
+      style={{ marginHorizontal }}
       snapPoints={isFullHeight ? FULL_HEIGHT_SNAP_POINTS : undefined}
       enableDynamicSizing={!isFullHeight}
       enablePanDownToClose={isDismissible}
@@ -150,6 +148,7 @@ export function SheetModal({
       backdropComponent={renderBackdrop}
       backgroundComponent={SheetBackground}
       handleComponent={SheetHandle}
+      onAnimate={handleAnimate}
       onDismiss={handleDismiss}
     >
       <IsInSheetContext value>{children}</IsInSheetContext>

@@ -22,6 +22,27 @@ test('keeps a sheet at the bottom edge when its input takes focus', async ({ pag
   expect((await createButton.boundingBox()).y).toBeGreaterThan(page.viewportSize().height - 100);
 });
 
+test('keeps a sheet visible when a rotation makes it full height', async ({ page }) => {
+  await page.goto('/settings');
+  await page.getByRole('button', { name: 'Default poll interval' }).click();
+  await page.getByRole('button', { name: 'Save' }).click({ trial: true });
+
+  await page.setViewportSize({ width: 568, height: 320 });
+
+  await expect(page.getByRole('heading', { name: 'Default poll interval' })).toBeInViewport();
+});
+
+test('scrolls the focused input into view when its sheet becomes shorter', async ({ page }) => {
+  await page.goto('/settings');
+  await page.getByRole('button', { name: 'Default poll interval' }).click();
+  const input = page.getByRole('textbox', { name: 'Interval' });
+  await input.click();
+
+  await page.setViewportSize({ width: 390, height: 200 });
+
+  await expect(input).toBeInViewport({ ratio: 0.9 });
+});
+
 test.describe('with a live DateTime tag', () => {
   const tag = createLineTag(LineNodeIds.lastCleaning);
 

@@ -37,7 +37,11 @@ export const Sparkline = memo(function Sparkline({
   const low = min ?? Math.min(...finiteSamples);
   const high = max ?? Math.max(...finiteSamples);
   const scaleX = scaleLinear([0, samples.length - 1], [STROKE_WIDTH, width - STROKE_WIDTH]);
-  const scaleY = scaleLinear([low, high], [height - STROKE_WIDTH, STROKE_WIDTH]).clamp(true);
+  // Halving keeps `high - low` finite. Android throws on a path that contains NaN.
+  const scaleHalf = scaleLinear([low / 2, high / 2], [height - STROKE_WIDTH, STROKE_WIDTH]).clamp(
+    true,
+  );
+  const scaleY = (value: number): number => scaleHalf(value / 2);
   const createPath = line<number>((_, index) => scaleX(index), scaleY)
     .defined(Number.isFinite)
     .digits(1);

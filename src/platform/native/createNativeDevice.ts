@@ -2,6 +2,7 @@ import { setStringAsync } from 'expo-clipboard';
 import * as Haptics from 'expo-haptics';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { getLocales } from 'expo-localization';
+import { Platform } from 'react-native';
 
 import type { DeviceProvider, HapticKind } from '../device';
 
@@ -13,6 +14,14 @@ const HAPTIC_FUNCTIONS: Record<HapticKind, () => Promise<void>> = {
   error: () => Haptics.notificationAsync(Haptics.NotificationFeedbackType.Error),
 };
 
+/** On Android, the functions above run the vibrator even when touch feedback is turned off. */
+function playHaptic(kind: HapticKind): Promise<void> {
+  const isTouchFeedback = kind === 'selection' || kind === 'impact';
+  return Platform.OS === 'android' && isTouchFeedback
+    ? Haptics.performAndroidHapticsAsync(Haptics.AndroidHaptics.Virtual_Key)
+    : HAPTIC_FUNCTIONS[kind]();
+}
+
 /** Haptics and wake locks fail without a vibrator or a current activity; the app needs neither. */
 function ignoreRejection(promise: Promise<void>): void {
   promise.catch(() => undefined);
@@ -21,7 +30,7 @@ function ignoreRejection(promise: Promise<void>): void {
 export function createNativeDevice(): DeviceProvider {
   let nextWakeLockId = 1;
   return {
-    playHaptic: (kind) => ignoreRejection(HAPTIC_FUNCTIONS[kind]()),
+    playHaptic: (kind) => ignoreRejection(playHaptic(kind)),
 
     async copyText(text) {
       await setStringAsync(text);

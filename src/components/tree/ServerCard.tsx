@@ -9,11 +9,9 @@ import { openConnectionScreen } from '@/components/connection/openConnectionScre
 import { useConnectionStatus } from '@/components/connection/useConnectionStatus';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
+import { EndpointSummary } from '@/components/ui/EndpointSummary';
 import { HapticPressable } from '@/components/ui/HapticPressable';
 import { IconButton } from '@/components/ui/IconButton';
-import { StatusDot } from '@/components/ui/StatusDot';
-import { Text } from '@/components/ui/Text';
-import { TONE_COLORS } from '@/components/ui/tone';
 import { useWorkspace } from '@/hooks/useWorkspace';
 import type { Server } from '@/models/records/server';
 import { getCategoriesOfServer } from '@/models/workspaces/treeQueries';
@@ -25,23 +23,10 @@ function ServerSummary({ server }: { server: Server }): ReactElement {
   const { tone, label } = useConnectionStatus(server.id);
   return (
     <HapticPressable
-      className="flex-row items-center gap-2.5 py-3.5 pr-13 pl-4 active:bg-surface-muted"
+      className="active:bg-surface-muted"
       onPress={() => openConnectionScreen(server.id)}
     >
-      <StatusDot tone={tone} />
-      <View className="flex-1">
-        <View className="flex-row flex-wrap items-baseline gap-x-2">
-          <Text variant="subheading" numberOfLines={2} className="max-w-full">
-            {server.name}
-          </Text>
-          <Text variant="secondary" color={TONE_COLORS[tone]}>
-            {label}
-          </Text>
-        </View>
-        <Text variant="caption" font="mono" color="foreground-muted" numberOfLines={1}>
-          {server.endpointUrl}
-        </Text>
-      </View>
+      <EndpointSummary name={server.name} address={server.endpointUrl} tone={tone} status={label} />
     </HapticPressable>
   );
 }

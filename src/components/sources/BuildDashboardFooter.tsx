@@ -63,7 +63,7 @@ export function BuildDashboardFooter({
     <ScreenFooter>
       <View className="-my-2 flex-row items-center justify-between">
         <Text
-          aria-live="polite"
+          accessibilityLiveRegion="polite"
           variant="secondary"
           color={isOverLimit ? 'danger' : 'foreground-muted'}
           className="shrink"

@@ -4,14 +4,20 @@ import { decodeResponseMessage } from '@/opcua/encoding/serviceMessages';
 import { ServiceError } from '@/opcua/errors';
 import { decodeEventNotificationList, decodeHistoryData } from '@/opcua/generated/decoders';
 import * as services from '@/opcua/generated/services';
+import { createBrowseCodec } from '@/opcua/services/createBrowseCodec';
 import { createServerEvent } from '@/opcua/services/events/eventFields';
 
 import { generateMutations } from '../support/mutateBytes';
 import { REFERENCE_RESPONSES } from '../support/referenceResponses';
 
+const CODECS = {
+  ...services,
+  BrowseService: createBrowseCodec(services.BrowseService, ['urn:plant']),
+};
+
 /** Also decodes the ExtensionObjects that hold history and events. */
 function decodeMessage(serviceName: string, bytes: Uint8Array): void {
-  const { response } = decodeResponseMessage(services[serviceName], bytes);
+  const { response } = decodeResponseMessage(CODECS[serviceName], bytes);
   for (const { historyData } of serviceName === 'HistoryReadService' ? response.results : []) {
     unpackExtensionObject(historyData, historyData.typeId, decodeHistoryData);
   }

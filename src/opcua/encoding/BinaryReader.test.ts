@@ -1,4 +1,5 @@
 import { BinaryReader } from './BinaryReader';
+import { BinaryWriter } from './BinaryWriter';
 import { MAX_DATE_TIME_MS, MIN_DATE_TIME_MS } from './dateTime';
 import { DecodingError } from './DecodingError';
 import { parseHex } from '../../../tests/support/parseHex';
@@ -48,6 +49,33 @@ it('replaces a Latin-1 byte in a String instead of failing', () => {
 
 it('keeps a byte-order mark at the start of a String', () => {
   expect(createReader(/* length */ '04000000', 'efbbbf 41').readString()).toBe('\ufeffA');
+});
+
+describe('skipRepeatedString', () => {
+  function readFirstString(...texts) {
+    const writer = new BinaryWriter();
+    texts.forEach((text) => writer.writeString(text));
+    const reader = new BinaryReader(writer.toBytes());
+    reader.readString();
+    return reader;
+  }
+
+  it.each(['', 'A', 'Tag1', 'Füllstand'])('skips a repetition of "%s"', (text) => {
+    const reader = readFirstString(text, text);
+
+    expect(reader.skipRepeatedString(0)).toBe(true);
+    expect(reader.remainingByteCount).toBe(0);
+  });
+
+  it.each(['x12345', '0x2345', '01x345', '01234x', '01234', '0123456', null])(
+    'leaves %p unread after "012345"',
+    (text) => {
+      const reader = readFirstString('012345', text);
+
+      expect(reader.skipRepeatedString(0)).toBe(false);
+      expect(reader.readString()).toBe(text);
+    },
+  );
 });
 
 it.each([

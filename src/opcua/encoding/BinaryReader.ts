@@ -114,6 +114,21 @@ export class BinaryReader {
     return utf8Decoder.decode(this.bytes.subarray(offset, endOffset));
   }
 
+  /** Skips the next String if its bytes equal those of the String read at `earlierOffset`. */
+  skipRepeatedString(earlierOffset: number): boolean {
+    const { offset, view } = this;
+    const byteCount = view.getInt32(earlierOffset, true);
+    const endOffset = offset + 4 + byteCount;
+    if (byteCount < 0 || endOffset > this.byteLength) return false;
+    if (view.getInt32(offset, true) !== byteCount) return false;
+    // Four bytes at a time from the end; the last comparison may overlap the equal lengths.
+    for (let index = byteCount; index > 0; index -= 4) {
+      if (view.getInt32(offset + index) !== view.getInt32(earlierOffset + index)) return false;
+    }
+    this.offset = endOffset;
+    return true;
+  }
+
   readByteString(): Uint8Array | null {
     const byteCount = this.readInt32();
     return byteCount < 0 ? null : this.readBytes(byteCount);

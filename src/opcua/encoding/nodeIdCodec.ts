@@ -29,6 +29,9 @@ const HAS_NAMESPACE_URI = 0x80;
 /** Most reference types and type definitions, which a Browse result repeats for every node. */
 const TWO_BYTE_NODE_IDS = Array.from({ length: 256 }, (_, identifier) => `i=${identifier}`);
 
+/** By namespace index, such as `ns=3;s=`. */
+const stringIdPrefixes: string[] = [];
+
 export function decodeNodeId(reader: BinaryReader): NodeId {
   return decodeNodeIdFields(reader, reader.readByte());
 }
@@ -59,8 +62,11 @@ function decodeNodeIdFields(reader: BinaryReader, format: number): NodeId {
       return formatNodeId(reader.readByte(), `i=${reader.readUInt16()}`);
     case NUMERIC_FORMAT:
       return formatNodeId(reader.readUInt16(), `i=${reader.readUInt32()}`);
-    case STRING_FORMAT:
-      return formatNodeId(reader.readUInt16(), `s=${reader.readString() ?? ''}`);
+    case STRING_FORMAT: {
+      const namespaceIndex = reader.readUInt16();
+      const prefix = (stringIdPrefixes[namespaceIndex] ??= formatNodeId(namespaceIndex, 's='));
+      return prefix + (reader.readString() ?? '');
+    }
     case GUID_FORMAT:
       return formatNodeId(reader.readUInt16(), `g=${reader.readGuid()}`);
     case BYTE_STRING_FORMAT: {

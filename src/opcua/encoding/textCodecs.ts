@@ -25,6 +25,17 @@ export function decodeLocalizedText(reader: BinaryReader): LocalizedText {
   };
 }
 
+/**
+ * Returns the text of a LocalizedText, or `null` if it repeats the QualifiedName that was read at
+ * `browseNameOffset`. Most display names do, and decoding text is most of the cost of a Browse.
+ */
+export function decodeDistinctText(reader: BinaryReader, browseNameOffset: number): string | null {
+  const mask = reader.readByte();
+  if (mask & HAS_LOCALE) reader.readByteString();
+  const nameOffset = browseNameOffset + 2;
+  return mask & HAS_TEXT && !reader.skipRepeatedString(nameOffset) ? reader.readString() : null;
+}
+
 export function encodeLocalizedText(writer: BinaryWriter, { locale, text }: LocalizedText): void {
   writer.writeByte((locale === null ? 0 : HAS_LOCALE) | (text === null ? 0 : HAS_TEXT));
   if (locale !== null) writer.writeString(locale);

@@ -116,20 +116,26 @@ export function decodeMatrix<Element>(
 
 export function decodeVariant(reader: BinaryReader): Variant {
   const variant: Variant = { builtInType: BuiltInType.Null, value: null };
-  decodeVariantInto(reader, variant);
+  decodeVariantBody(reader, reader.readByte(), variant);
   return variant;
 }
 
 export function decodeDataValue(reader: BinaryReader): DataValue {
   const mask = reader.readByte();
+  const variantMask = mask & HAS_VALUE ? reader.readByte() : BuiltInType.Null;
   const dataValue: DataValue = {
-    builtInType: BuiltInType.Null,
+    builtInType: variantMask as BuiltInTypeId,
     value: null,
     statusCode: 0,
     sourceTimestampMs: null,
     serverTimestampMs: null,
   };
-  if (mask & HAS_VALUE) decodeVariantInto(reader, dataValue);
+  // Nearly every value is a scalar, whose mask is its type id.
+  if (variantMask <= MAX_ASSIGNED_TYPE_ID) {
+    dataValue.value = SCALAR_DECODERS[variantMask as BuiltInTypeId](reader);
+  } else {
+    decodeVariantBody(reader, variantMask, dataValue);
+  }
   if (mask & HAS_STATUS_CODE) dataValue.statusCode = reader.readUInt32();
   if (mask & HAS_SOURCE_TIMESTAMP) dataValue.sourceTimestampMs = reader.readOptionalDateTime();
   if (mask & HAS_SOURCE_PICOSECONDS) reader.skipBytes(2);
@@ -138,8 +144,8 @@ export function decodeDataValue(reader: BinaryReader): DataValue {
   return dataValue;
 }
 
-function decodeVariantInto(reader: BinaryReader, variant: Variant): void {
-  const mask = reader.readByte();
+/** Sets the fields of `variant`, so that a DataValue takes one allocation. */
+function decodeVariantBody(reader: BinaryReader, mask: number, variant: Variant): void {
   const typeId = mask & TYPE_ID_MASK;
   const builtInType =
     typeId > MAX_ASSIGNED_TYPE_ID ? getUnassignedType(typeId) : (typeId as BuiltInTypeId);

@@ -45,6 +45,16 @@ it.each([
   ['keeps an unknown namespace URI', { nodeId: '80 05 01000000 76' }, { nodeId: 'nsu=v;i=5' }],
   ['keeps the id of a remote node', { nodeId: '40 05 01000000' }, { nodeId: 'svr=1;i=5' }],
   ['replaces a missing display name', { displayName: '00' }, { displayName: 'A' }],
+  [
+    'skips the locale of a display name',
+    { displayName: '03 02000000 656e 01000000 42' },
+    { displayName: 'B' },
+  ],
+  [
+    'skips a display name that repeats the browse name',
+    { displayName: '02 01000000 41' },
+    { displayName: 'A', nodeClass: 2 },
+  ],
   ['omits a null type definition', { typeDefinition: '00 00' }, { typeDefinitionId: null }],
 ])('%s', (_behaviour, changedFields, expectedFields) => {
   expect(decodePage(changedFields).references).toMatchObject([expectedFields]);

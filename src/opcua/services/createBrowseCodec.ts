@@ -1,7 +1,7 @@
 import type { BinaryReader } from '../encoding/BinaryReader';
 import { decodeExpandedNodeId, decodeNodeId } from '../encoding/nodeIdCodec';
 import type { ServiceCodec } from '../encoding/ServiceCodec';
-import { decodeLocalizedText, decodeQualifiedName } from '../encoding/textCodecs';
+import { decodeDistinctText, decodeQualifiedName } from '../encoding/textCodecs';
 import { isNullNodeId } from '../nodeId';
 import type { BrowseOutcome, Reference } from '../serviceTypes';
 
@@ -23,8 +23,9 @@ export function createBrowseCodec<Request>(
     const referenceTypeId = decodeNodeId(reader);
     reader.skipBytes(1); // isForward
     const nodeId = decodeExpandedNodeId(reader, namespaceUris);
+    const browseNameOffset = reader.offset;
     const browseName = decodeQualifiedName(reader);
-    const displayName = decodeLocalizedText(reader).text || browseName.name;
+    const displayName = decodeDistinctText(reader, browseNameOffset) || browseName.name;
     const nodeClass = reader.readInt32();
     const typeDefinition = decodeExpandedNodeId(reader, namespaceUris);
     const typeDefinitionId = isNullNodeId(typeDefinition) ? null : typeDefinition;

@@ -15,8 +15,8 @@ import { DEFAULT_DATA_ENCODING } from './read';
 import type { RequestSender } from './RequestSender';
 import { sendCleanupRequest } from './sendCleanupRequest';
 
-/** About one chunk of 64 KiB for numeric values. A server may choose smaller pages. */
-const PAGE_SIZE = 3_500;
+/** About 90 kB of numeric values. A server may choose smaller pages. */
+const PAGE_SIZE = 5_000;
 
 interface HistoryPage extends Omit<HistoryReadResult, 'historyData'> {
   values: DataValue[];

@@ -11,7 +11,7 @@ export interface NodeChoiceState {
   choice: NodeChoice | null;
   /** Whether the initial node has been neither found nor replaced yet. */
   isLocating: boolean;
-  /** Why the initial node was not found. */
+  /** Why the initial node was not found in the present session. */
   errorMessage: string | null;
   chooseNode(node: BrowsedNode, session: ServerSession): void;
 }
@@ -23,7 +23,8 @@ export function useNodeChoice(
   initialParentId?: NodeId,
 ): NodeChoiceState {
   const [choice, setChoice] = useState<NodeChoice | null>(null);
-  const [errorMessage, setErrorMessage] = useState<string | null>(null);
+  const [failure, setFailure] = useState<{ session: ServerSession; cause: string } | null>(null);
+  const errorMessage = failure && failure.session === session ? failure.cause : null;
   const isLocating = initialNodeId !== undefined && choice === null && errorMessage === null;
 
   useEffect(() => {
@@ -31,7 +32,7 @@ export function useNodeChoice(
     let isCurrent = true;
     locateNodeChoice(session, initialNodeId, initialParentId).then(
       (initialChoice) => isCurrent && setChoice(initialChoice),
-      (error: unknown) => isCurrent && setErrorMessage(describeRequestError(error)),
+      (error: unknown) => isCurrent && setFailure({ session, cause: describeRequestError(error) }),
     );
     return () => {
       isCurrent = false;

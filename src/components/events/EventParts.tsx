@@ -29,16 +29,17 @@ export function useEventOrigin({ serverId, sourceName }: EventRecord): string {
   return [server?.name, sourceName].filter(Boolean).join(' · ');
 }
 
-/** The severity, `origin` and time of an event, on one line. */
+/** The severity and time of an event on one line, and with `serverName` also its origin. */
 export function EventHeadline({
-  record: { severity, condition, timeMs },
+  record: { severity, condition, timeMs, sourceName },
   isStale,
-  origin,
-}: EventPartProps & { origin?: string }): ReactElement {
+  serverName,
+}: EventPartProps & { serverName?: string }): ReactElement {
   const level = getSeverityLevel(severity);
   const { tone, icon } = SEVERITY_STYLES[level];
   const hasEnded = condition !== null && !condition.retain && !condition.active;
   const color = isStale ? 'stale' : 'foreground-muted';
+  const originProps = { variant: 'caption', color, numberOfLines: 1 } as const;
   return (
     <View accessible className="flex-row items-center gap-2">
       <Badge
@@ -46,15 +47,20 @@ export function EventHeadline({
         icon={hasEnded ? Check : icon}
         tone={isStale || hasEnded ? 'neutral' : tone}
       />
-      <Text
-        variant="caption"
-        color={color}
-        numberOfLines={1}
-        ellipsizeMode="middle"
-        className="flex-1"
-      >
-        {origin}
-      </Text>
+      <View className="flex-1 flex-row gap-1">
+        {serverName !== undefined && (
+          <>
+            <Text {...originProps} className="shrink">
+              {serverName}
+            </Text>
+            {sourceName !== '' && (
+              <Text {...originProps} className="max-w-2/3 shrink-0">
+                · {sourceName}
+              </Text>
+            )}
+          </>
+        )}
+      </View>
       <Text variant="caption" font="mono" color={color} className="shrink">
         {formatEventTime(timeMs)}
       </Text>

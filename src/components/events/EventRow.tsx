@@ -4,11 +4,12 @@ import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { HapticPressable } from '@/components/ui/HapticPressable';
 import { useIsEventStale } from '@/hooks/useEvents';
+import { useRecord } from '@/hooks/useWorkspace';
 import { type EventRecord, getAvailableAction } from '@/models/events/eventRecord';
 import { getEventTitle } from '@/models/events/formatEvent';
 
 import { ALARM_ACTION_TEXTS } from './alarmActionTexts';
-import { EventHeadline, EventMessage, useEventOrigin } from './EventParts';
+import { EventHeadline, EventMessage } from './EventParts';
 
 /** Extends the message's touch target over the headline. */
 const MESSAGE_HIT_SLOP = { top: 34 };
@@ -20,11 +21,11 @@ interface EventRowProps {
 
 export const EventRow = memo(function EventRow({ record, onOpen }: EventRowProps): ReactElement {
   const isStale = useIsEventStale(record);
-  const origin = useEventOrigin(record);
+  const server = useRecord('servers', record.serverId);
   const action = getAvailableAction(record);
   return (
     <View className="border-b border-border px-4 pt-3">
-      <EventHeadline record={record} isStale={isStale} origin={origin} />
+      <EventHeadline record={record} isStale={isStale} serverName={server?.name} />
       <View className="flex-row items-center gap-3">
         <HapticPressable
           hitSlop={MESSAGE_HIT_SLOP}

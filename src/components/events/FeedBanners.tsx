@@ -12,10 +12,8 @@ function FeedBanner(props: FeedProblemProps): ReactElement {
   const { id, name } = props.server;
   const problem = useFeedProblem(props);
   if (!problem) return <ConnectionBanner serverId={id} showsServerName />;
-  const { tone, title, message, action } = problem;
-  return (
-    <Banner tone={tone} icon={BellOff} message={`${name}: ${title}. ${message}`} action={action} />
-  );
+  const { tone, title, summary = title, action } = problem;
+  return <Banner tone={tone} icon={BellOff} message={`${name}: ${summary}`} action={action} />;
 }
 
 export interface FeedBannersProps extends Pick<FeedProblemProps, 'onChooseSource'> {

@@ -11,6 +11,8 @@ interface FeedProblem {
   tone: 'neutral' | 'danger';
   title: string;
   message: string;
+  /** Replaces `title` where `message` does not fit. */
+  summary?: string;
   action: { label: string; onPress(): void };
 }
 
@@ -40,6 +42,7 @@ export function useFeedProblem({ server, onChooseSource }: FeedProblemProps): Fe
         tone: 'danger',
         title: 'Subscription failed',
         message: status.cause,
+        summary: `No events. ${status.cause}`,
         action: { label: 'Retry', onPress: () => eventMonitor.resubscribe(server.id) },
       };
     default:

@@ -1,6 +1,7 @@
 import ChartLine from 'lucide-react-native/icons/chart-line';
 import Tag from 'lucide-react-native/icons/tag';
 import { type ReactElement, useState } from 'react';
+import { View } from 'react-native';
 
 import { ServerStatusLine } from '@/components/connection/ServerStatusLine';
 import { Screen } from '@/components/layout/Screen';
@@ -47,8 +48,18 @@ export function HistoryScreen({ serverId, initialNodeId }: HistoryScreenProps): 
       </ScreenHeader>
       {choice ? (
         <>
-          <NodeChoiceRow label="Variable" icon={Tag} node={choice.node} onPress={openPicker} />
-          <RangeBar rangeChoice={rangeChoice} onChange={setRangeChoice} onEditRange={editRange} />
+          <View className="sm:flex-row sm:items-center">
+            <View className="border-b border-border sm:flex-1 sm:border-b-0">
+              <NodeChoiceRow label="Variable" icon={Tag} node={choice.node} onPress={openPicker} />
+            </View>
+            <View className="sm:max-w-2/3">
+              <RangeBar
+                rangeChoice={rangeChoice}
+                onChange={setRangeChoice}
+                onEditRange={editRange}
+              />
+            </View>
+          </View>
           <HistoryContent
             serverId={serverId}
             state={state}

@@ -44,6 +44,7 @@ export function CallSheet({ request, onResult, onClose }: CallSheetProps): React
   const { guard, state, leaveUnlessPending } = useCommandGuard<CallResult>();
   const isConfirmEnabled = useIsConfirmEnabled();
   const isFinished = state.phase === 'finished';
+  const isSent = isFinished && state.result.outcome.kind !== 'notSent';
   const closeSheet = (): void => leaveUnlessPending(onClose);
 
   async function confirmCall(): Promise<void> {
@@ -61,7 +62,7 @@ export function CallSheet({ request, onResult, onClose }: CallSheetProps): React
     >
       {isFinished ? <CallResultView result={state.result} /> : <CallSummary request={request} />}
       <SheetActions
-        label="Confirm call"
+        label={isSent ? 'Sent' : 'Confirm call'}
         cancelLabel={isFinished ? 'Done' : 'Cancel'}
         isLoading={state.phase === 'pending'}
         isDisabled={!isConfirmEnabled || isFinished}

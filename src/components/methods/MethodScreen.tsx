@@ -1,6 +1,7 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import SquareFunction from 'lucide-react-native/icons/square-function';
 import { type ReactElement, useState } from 'react';
+import { View } from 'react-native';
 
 import { ConnectionPlaceholder } from '@/components/connection/ConnectionPlaceholder';
 import { ServerStatusLine } from '@/components/connection/ServerStatusLine';
@@ -94,12 +95,14 @@ export function MethodScreen({
     <Screen>
       <ScreenHeader title="Method Call" subtitle={<ServerStatusLine serverId={serverId} />} />
       {choice && (
-        <NodeChoiceRow
-          label="Method"
-          icon={SquareFunction}
-          node={choice.node}
-          onPress={openPicker}
-        />
+        <View className="border-b border-border">
+          <NodeChoiceRow
+            label="Method"
+            icon={SquareFunction}
+            node={choice.node}
+            onPress={openPicker}
+          />
+        </View>
       )}
       {renderContent()}
       {isPickerOpen && (

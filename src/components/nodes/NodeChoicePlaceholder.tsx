@@ -27,7 +27,12 @@ export function NodeChoicePlaceholder({
   if (isLocating) return <SkeletonRows />;
   if (errorMessage === null) return <EmptyState {...emptyStateProps} />;
   return (
-    <EmptyState icon={SearchX} iconColor="danger" title="Node not found" message={errorMessage}>
+    <EmptyState
+      icon={SearchX}
+      iconColor="danger"
+      title="The node was not opened"
+      message={errorMessage}
+    >
       {emptyStateProps.children}
     </EmptyState>
   );

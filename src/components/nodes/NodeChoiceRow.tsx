@@ -22,7 +22,7 @@ export function NodeChoiceRow({ label, icon, node, onPress }: NodeChoiceRowProps
   return (
     <HapticPressable
       aria-label={`${label}: ${node.displayName}`}
-      className="min-h-13 flex-row items-center gap-3 border-b border-border px-4 py-2 active:bg-surface-muted"
+      className="min-h-13 flex-row items-center gap-3 px-4 py-2 active:bg-surface-muted"
       onPress={onPress}
     >
       <Icon icon={icon} color="chart-series" />

@@ -14,6 +14,8 @@ const TIME_AXIS_HEIGHT = 26;
 const TIME_TICK_SPACING = 70;
 const VALUE_TICK_SPACING = 45;
 const MAX_DECIMAL_LABEL_LENGTH = 7;
+const MIN_AXIS_MAGNITUDE = 1e-100;
+const MIN_RELATIVE_SPAN = 1e-13;
 const BOOLEAN_LABELS = ['false', 'true'];
 
 type Scale = ScaleLinear<number, number>;
@@ -54,6 +56,14 @@ function getMaxLabelWidth(ticks: readonly AxisTick[]): number {
   return Math.max(0, ...ticks.map(({ label }) => label.length)) * CHARACTER_WIDTH;
 }
 
+/** Centres a constant, and values that differ too little for a Double to hold ticks between them. */
+function getValueDomain(min: number, max: number): [number, number] {
+  const magnitude = Math.max(Math.abs(min), Math.abs(max));
+  if (magnitude < MIN_AXIS_MAGNITUDE) return [-1, 1];
+  if (max - min > magnitude * MIN_RELATIVE_SPAN) return [min, max];
+  return [min - magnitude / 10, max + magnitude / 10];
+}
+
 function createValueAxis(
   { kind, minPoint, maxPoint }: HistorySeries,
   bottom: number,
@@ -64,8 +74,7 @@ function createValueAxis(
     return { scaleY, valueTicks };
   }
   const tickCount = Math.round(bottom / VALUE_TICK_SPACING);
-  const padding = minPoint.value === maxPoint.value ? Math.abs(minPoint.value) / 10 || 1 : 0;
-  scaleY.domain([minPoint.value - padding, maxPoint.value + padding]).nice(tickCount);
+  scaleY.domain(getValueDomain(minPoint.value, maxPoint.value)).nice(tickCount);
   const valueTicks = scaleY
     .ticks(tickCount)
     .filter((value) => kind === 'analog' || Number.isInteger(value))

@@ -1,6 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import type { DataValue, StatusCode } from '@/opcua/builtInTypes';
+import type { BuiltInTypeId, DataValue, StatusCode } from '@/opcua/builtInTypes';
 
 import { type AlarmLogEntry, type LiveField, WAITING_FIELD } from './pubSubStore';
 
@@ -31,13 +31,18 @@ export interface WidgetReading extends LiveField {
 export interface WidgetStatus extends Omit<WidgetReading, 'dataValue'> {
   /** `null` until the first value. */
   statusCode: StatusCode | null;
+  builtInType?: BuiltInTypeId;
 }
 
 export function getWidgetStatus({
   dataValue,
   ...status
 }: WidgetReading = WAITING_FIELD): WidgetStatus {
-  return { ...status, statusCode: dataValue?.statusCode ?? null };
+  return {
+    ...status,
+    statusCode: dataValue?.statusCode ?? null,
+    builtInType: dataValue?.builtInType,
+  };
 }
 
 export const MISSING_READING: WidgetReading = { ...WAITING_FIELD, isMissing: true };

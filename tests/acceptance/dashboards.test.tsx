@@ -52,7 +52,7 @@ describe('Pub/Sub widgets', () => {
 
   it.each([
     ['waiting', [], /Waiting.*—/],
-    ['normal', [[72]], /^Temp72.0 ?°C/],
+    ['normal', [[72]], /^Temp(20 to 80)?72.0 ?°C/],
     ['low', [[-5]], /Low-5.0/],
     ['high', [[85]], /High85.0/],
   ])('shows the %s state in every type', async (_state, valueLists, expectedText) => {

@@ -56,6 +56,23 @@ test('acceptance 10: a generated PackML dashboard shows the state in its colour'
   }
 });
 
+test('a new widget with a threshold is live after saving', async ({ page, preview, publisher }) => {
+  await seedWorkspace(
+    preview,
+    createPasteurizerWorkspace(publisher.port, undefined, { Overview: [] }),
+  );
+  publisher.getValues = getPasteurizerValues;
+  await page.goto(DASHBOARD_URL);
+  for (const name of ['Add widget', /^Data:/, /^Agitator/]) await clickButton(page, name);
+  await page.getByRole('radio', { name: 'Bar' }).click();
+  await page.getByLabel('High alarm').pressSequentially('120');
+
+  await clickButton(page, 'Save');
+
+  await expect(page.getByTestId('widget-preview')).toBeHidden();
+  await expect(page.getByTestId('widget-Agitator')).toContainText('High148.0');
+});
+
 test.describe('edit mode', () => {
   const pollBounds = (page, label) =>
     expect.poll(() => page.getByTestId(`widget-${label}`).boundingBox());

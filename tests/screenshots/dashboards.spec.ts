@@ -56,6 +56,17 @@ test('Pub/Sub dashboard', async ({ page, preview, publisher }) => {
   await captureScreenshots(page, 'dashboards/stale');
 });
 
+test('dashboard built from fields', async ({ page, preview, publisher }) => {
+  await seedWorkspace(preview, createPasteurizerWorkspace(publisher.port));
+  publisher.getValues = getPasteurizerValues;
+  await page.goto('/source/source-1');
+  await expect(page.getByText('72.0')).toBeVisible();
+  await clickButton(page, 'New dashboard');
+  await clickButton(page, 'Select all');
+  await clickButton(page, 'Build dashboard');
+  await captureScreenshots(page, 'dashboards/built-from-fields');
+});
+
 test('edit mode', async ({ page, preview, publisher, simulator }) => {
   await seedWorkspace(preview, createPasteurizerWorkspace(publisher.port, simulator.endpointUrl));
   publisher.getValues = getPasteurizerValues;

@@ -7,7 +7,7 @@ import { NamespaceUris } from '../../dev/simulator/model/nodeIds';
 
 export const DASHBOARD_URL = '/dashboard/dashboard-1';
 
-export function createIdGenerator() {
+function createIdGenerator() {
   let idCount = 0;
   return () => `id-${++idCount}`;
 }

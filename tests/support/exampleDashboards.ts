@@ -12,10 +12,10 @@ import { LineNodeIds } from '../../dev/simulator/model/nodeIds';
 const PASTEURIZER_FIELDS = createFieldRecords({
   Temp: { highAlarm: 80 },
   Pressure: { highAlarm: 4.8 },
-  Flow: {},
+  Flow: { lowAlarm: 395 },
   Level: { lowAlarm: 15, highAlarm: 90 },
   Agitator: {},
-  pH: {},
+  pH: { lowAlarm: 6.4, highAlarm: 7 },
 });
 
 const PASTEURIZER_FRAMES = {

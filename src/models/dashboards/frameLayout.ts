@@ -75,7 +75,7 @@ const LAYOUT_STEPS = {
   taller: (layout, widget) => resizeWidget(layout, widget, { w: widget.w, h: widget.h + 1 }),
 } satisfies Record<string, LayoutEdit>;
 
-export type LayoutStep = keyof typeof LAYOUT_STEPS;
+type LayoutStep = keyof typeof LAYOUT_STEPS;
 
 /** Returns the layout after `step`, or `null` when `widget` is at its limit in that direction. */
 export function applyLayoutStep(

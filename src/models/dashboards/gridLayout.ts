@@ -6,7 +6,7 @@ export const ITEM_WIDTHS = [2, 3, 4, 6] as const;
 export const MAX_ITEM_HEIGHT = 20;
 
 /** A rectangle in grid columns and rows. */
-export interface GridItem {
+interface GridItem {
   id: string;
   x: number;
   y: number;
@@ -34,7 +34,7 @@ export function sharesColumns(left: GridItem, right: GridItem): boolean {
   return left.x < right.x + right.w && right.x < left.x + left.w;
 }
 
-export function sharesRows(left: GridItem, right: GridItem): boolean {
+function sharesRows(left: GridItem, right: GridItem): boolean {
   return left.y < right.y + right.h && right.y < left.y + left.h;
 }
 

@@ -13,7 +13,7 @@ export function findFieldNode(root: FieldNode, path: ValuePath): FieldNode | und
   return path.reduce<FieldNode | undefined>(getChild, root);
 }
 
-export interface ScalarElement {
+interface ScalarElement {
   path: ValuePath;
   scalar: ScalarNode;
 }

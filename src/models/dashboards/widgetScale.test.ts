@@ -1,5 +1,6 @@
 import {
   formatLimit,
+  formatNormalRange,
   getFillFractions,
   getMarkFractions,
   getScale,
@@ -54,4 +55,13 @@ it('ignores an empty EURange', () => {
 
 it('keeps the scale of a sparkline upright when all values are below its minimum', () => {
   expect(getTrendScale([1, NaN, 2], { min: 5 })).toEqual({ min: 5, max: 5 });
+});
+
+it.each([
+  [{}, ''],
+  [{ highAlarm: 80 }, '≤ 80'],
+  [{ lowAlarm: 0 }, '≥ 0'],
+  [{ lowAlarm: -20, highAlarm: -5 }, '-20 to -5'],
+])('formats the normal range of %j', (thresholds, expectedText) => {
+  expect(formatNormalRange(thresholds)).toBe(expectedText);
 });

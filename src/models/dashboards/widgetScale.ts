@@ -9,7 +9,7 @@ export interface Scale {
   max: number;
 }
 
-export const DEFAULT_SCALE: Scale = { min: 0, max: 100 };
+const DEFAULT_SCALE: Scale = { min: 0, max: 100 };
 const SUGGESTED_MARGIN_RATIO = 1.15;
 const SUGGESTED_TICK_COUNT = 4;
 const MAX_LIMIT_LENGTH = 6;
@@ -71,6 +71,13 @@ export function formatLimit(limit: number): string {
   );
   const fittingText = decimalTexts.find((text) => text.length <= MAX_LIMIT_LENGTH);
   return fittingText ?? limit.toExponential(1).replace(/\.0|\+/g, '');
+}
+
+/** Formats the values that raise no alarm, such as `≤ 80`. Empty without thresholds. */
+export function formatNormalRange({ lowAlarm, highAlarm }: Thresholds): string {
+  if (lowAlarm === undefined) return highAlarm === undefined ? '' : `≤ ${formatLimit(highAlarm)}`;
+  if (highAlarm === undefined) return `≥ ${formatLimit(lowAlarm)}`;
+  return `${formatLimit(lowAlarm)} to ${formatLimit(highAlarm)}`;
 }
 
 /** Returns the unit and scale that a server states. Many report an unset EURange as 0 to 0. */

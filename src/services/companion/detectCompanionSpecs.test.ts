@@ -2,10 +2,9 @@ import { NodeIds } from '@/opcua/generated/NodeIds';
 import { NodeClass } from '@/opcua/serviceTypes';
 
 import { detectCompanionSpecs } from './detectCompanionSpecs';
-import { FakeOpcUaClient } from '../../../dev/fakes/FakeOpcUaClient';
 import { FakeOpcUaServer } from '../../../dev/fakes/FakeOpcUaServer';
 import { LineNodeIds, LineTypeIds } from '../../../dev/simulator/model/nodeIds';
-import { openSession } from '../../../tests/support/monitorWidgets';
+import { countRequests, openFakeSession } from '../../../tests/support/fakeSession';
 
 const MACHINES_FOLDER_ID = 'ns=6;i=1001';
 const MACHINE_IDENTIFICATION_TYPE_ID = 'ns=6;i=1012';
@@ -16,7 +15,7 @@ let session;
 
 beforeEach(async () => {
   server = new FakeOpcUaServer();
-  session = await openSession(new FakeOpcUaClient(server));
+  session = await openFakeSession(server);
 });
 
 function addObject(options = {}) {
@@ -33,10 +32,6 @@ function addObjectType(nodeId, parentId, browseName = 'VendorType') {
 
 async function detectSpecs(object) {
   return (await detectCompanionSpecs(session, [object])).get(object.nodeId);
-}
-
-function getRequestCount() {
-  return server.requests.browse.length + server.requests.translateBrowsePaths.length;
 }
 
 it('detects a subtype of a vendor subtype', async () => {
@@ -92,12 +87,12 @@ it('needs three requests for 500 objects of a vendor subtype', async () => {
   );
 
   expect((await detectCompanionSpecs(session, objects)).size).toBe(500);
-  expect(getRequestCount()).toBe(3);
+  expect(countRequests(server)).toBe(3);
 });
 
 it('sends no request to a server without the namespaces', async () => {
   session.info.namespaceUris = session.info.namespaceUris.slice(0, 4);
   await detectSpecs(addObject({ typeDefinitionId: LineTypeIds.fillerType }));
 
-  expect(getRequestCount()).toBe(0);
+  expect(countRequests(server)).toBe(0);
 });

@@ -1,10 +1,10 @@
 import { StatusCodes } from '@/opcua/generated/StatusCodes';
 
-import { FakeOpcUaClient } from '../../../dev/fakes/FakeOpcUaClient';
 import { FakeOpcUaServer } from '../../../dev/fakes/FakeOpcUaServer';
 import { getLineNodeId, LineNodeIds } from '../../../dev/simulator/model/nodeIds';
 import { createNodeBinding } from '../../../tests/support/dashboardFixtures';
-import { openSession, setUpWidgetMonitors } from '../../../tests/support/monitorWidgets';
+import { openFakeSession } from '../../../tests/support/fakeSession';
+import { setUpWidgetMonitors } from '../../../tests/support/monitorWidgets';
 
 const POLL_MS = 1_000;
 const EXECUTE_STATE_PATH = ['Filler', 'BaseStateMachine', 'MachineState', 'ExecuteState'];
@@ -25,9 +25,7 @@ function createWidget(type, nodeId, bindingOverrides) {
 }
 
 async function monitorWidget(...parameters) {
-  const monitor = startMonitor(await openSession(new FakeOpcUaClient(server)), [
-    createWidget(...parameters),
-  ]);
+  const monitor = startMonitor(await openFakeSession(server), [createWidget(...parameters)]);
   await jest.advanceTimersByTimeAsync(0);
   return monitor;
 }

@@ -25,7 +25,8 @@ const TrendChart = memo(function TrendChart({
   color,
 }: WidgetProps & { color: ThemeColor }): ReactElement {
   const values = useWidgetTrend(widget);
-  const { min, max } = getTrendScale(values, widget);
+  const marks = listThresholds(thresholds);
+  const { min, max } = getTrendScale([...values, ...marks], widget);
   const hasLabels = min < max && width >= MIN_LABELLED_WIDTH * fontScale;
   return (
     <View className="flex-row justify-between pt-1">
@@ -33,7 +34,7 @@ const TrendChart = memo(function TrendChart({
         values={values}
         min={min}
         max={max}
-        marks={listThresholds(thresholds)}
+        marks={marks}
         width={hasLabels ? width - LABEL_WIDTH * fontScale : width}
         height={height}
         color={color}

@@ -18,6 +18,8 @@ const STATUS_FONT_SIZE = 14;
 /** An upper estimate for the proportional font of the unit. */
 const UNIT_GLYPH_WIDTH = 8;
 const MAX_UNIT_WIDTH_RATIO = 0.6;
+/** With fewer characters left, the ellipsis of a truncated unit would follow or replace a digit. */
+const MIN_UNIT_LENGTH = 4;
 
 /** The degree sign of an angle follows its number directly, in the same size. */
 const Unit = memo(function Unit({
@@ -60,10 +62,11 @@ export function WidgetValue({
 }: WidgetValueProps): ReactElement {
   const { dataValue, valueName } = useWidgetReading(widget);
   const badStatusName = getBadStatusName(status);
-  const valueText =
-    dataValue && formatWidgetValue(dataValue, widget.decimals, maxWidth / MIN_GLYPH_WIDTH);
+  const maxLength = maxWidth / MIN_GLYPH_WIDTH;
+  const valueText = dataValue && formatWidgetValue(dataValue, widget.decimals, maxLength);
   const text = badStatusName ?? valueName ?? valueText ?? NO_VALUE_TEXT;
-  const unit = showsUnit && dataValue && !badStatusName ? widget.unit : undefined;
+  const isUnitFitting = text.length + MIN_UNIT_LENGTH <= maxLength;
+  const unit = showsUnit && isUnitFitting && dataValue && !badStatusName ? widget.unit : undefined;
 
   const unitWidth = unit
     ? Math.min((unit.length + 1) * UNIT_GLYPH_WIDTH, maxWidth * MAX_UNIT_WIDTH_RATIO)

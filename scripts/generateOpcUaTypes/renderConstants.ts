@@ -57,10 +57,10 @@ export function renderEnumerations(schema: Schema, enumerationNames: string[]): 
 
 export function renderServices(serviceNames: string[]): string[] {
   const imports = [
-    `import type { ServiceCodec } from '../encoding/ServiceCodec';`,
     `import { ${serviceNames.map((name) => `decode${name}Response`)} } from './decoders';`,
     `import { ${serviceNames.map((name) => `encode${name}Request`)} } from './encoders';`,
     `import type { ${serviceNames.map((name) => `${name}Request, ${name}Response`)} } from './types';`,
+    `import type { ServiceCodec } from '../encoding/ServiceCodec';`,
   ];
   const services = serviceNames.map(
     (name) => `export const ${name}Service: ServiceCodec<${name}Request, ${name}Response> = {

@@ -75,9 +75,9 @@ function renderCodecImports(structures: Structure[], verb: string, className: st
     return `import { ${functionNames} } from '../encoding/${moduleName}';`;
   });
   return [
+    `import type { ${structures.map(({ name }) => name)} } from './types';`,
     `import type { ${className} } from '../encoding/${className}';`,
     ...codecImports,
-    `import type { ${structures.map(({ name }) => name)} } from './types';`,
   ].join('\n');
 }
 

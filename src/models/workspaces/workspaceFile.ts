@@ -10,6 +10,7 @@ import {
 import { type JsonFault, parseVersionedJson } from '@/models/versionedJson';
 
 import { findBrokenReference } from './findBrokenReference';
+import { findMalformedAddress } from './findMalformedAddress';
 import { replaceSecretRefs } from './secretRefs';
 
 const FORMAT_NAME = 'panelprobe-workspace';
@@ -69,7 +70,7 @@ export function parseWorkspaceFile(text: string, createId: () => string): Worksp
   if ('fault' in result) {
     throw new UserError(getFaultMessage(result.fault));
   }
-  const fieldPath = findBrokenReference(result.value);
+  const fieldPath = findBrokenReference(result.value) ?? findMalformedAddress(result.value);
   if (fieldPath !== undefined) {
     throw new UserError(getFaultMessage({ kind: 'invalidField', fieldPath }));
   }

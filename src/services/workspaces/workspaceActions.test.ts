@@ -143,6 +143,31 @@ describe('import', () => {
     await expect(importContent(content, context)).rejects.toThrow(expectedMessage);
     expect(context.workspaceRepository.store.getState().documents).toEqual([]);
   });
+
+  it.each([
+    ['opc.tcp://192.0.2.1:4840', 'http://192.0.2.1', 'servers[0].endpointUrl'],
+    ['mqtts://broker.example:8883', 'mqtts://broker:0', 'sources[1].brokerUrl'],
+    ['239.0.0.1', '239.0.1', 'sources[0].address'],
+    ['i=2258', 'i=0x10', 'tags[1].nodeId'],
+    ['i=2258', 'ns=;i=2258', 'tags[1].nodeId'],
+    ['i=2258', 'Speed', 'tags[1].nodeId'],
+    ['ns=1;s=', 'ns=1;g=', 'servers[0].eventNotifier.nodeId'],
+    ['"browsePath": null', '"browsePath": ["Server"]', 'tags[1].browsePath[0]'],
+  ])('refuses a file in which %s became %s', async (validText, malformedText, expectedPath) => {
+    const content = FILE_TEXT.replace(validText, malformedText);
+
+    await expect(importContent(content)).rejects.toThrow(`invalid value at ${expectedPath}.`);
+  });
+
+  it('keeps a string identifier that ends with a space', async () => {
+    const nodeId = 'ns=1;s=Speed ';
+
+    const { tags } = await importContent(
+      formatChangedFile({ tags: [{ ...FILE.tags[0], nodeId }] }),
+    );
+
+    expect(tags).toMatchObject([{ nodeId }]);
+  });
 });
 
 describe('duplicate', () => {

@@ -1,3 +1,5 @@
+import { StatusCodes } from '@/opcua/generated/StatusCodes';
+
 import { getArrayNodeId, LineNodeIds, TestNodeIds } from '../../dev/simulator/model/nodeIds';
 import { captureScreenshots } from '../e2e/support/captureScreenshots';
 import { expect, test } from '../e2e/support/fixtures';
@@ -9,6 +11,8 @@ import { createTestTag } from '../support/workspaceFixtures';
 
 test.use({ simulatorOptions: { hasCompanionMachines: true, testNodes: ['builtInTypes'] } });
 
+/** After the message headers, the encoding id, the ResponseHeader and the result count. */
+const FIRST_RESULT_OFFSET = 24 + 4 + 24 + 4;
 const TABLET_VIEWPORT = { width: 1024, height: 768 };
 
 const PROCESS_TAGS = [
@@ -63,6 +67,17 @@ async function openScreen({ page, preview }, url, tags = [], options = {}) {
   await clickButtons(page, 'Trust');
 }
 
+/** Replaces the status of the first result in each response of a Browse or a Write. */
+function refuseRequests(serviceName: string, statusCode: number) {
+  proxy.interceptFrame = ({ sender, name, bytes }, forward) => {
+    const frameBytes = Buffer.from(bytes);
+    if (sender === 'server' && name === serviceName) {
+      frameBytes.writeUInt32LE(statusCode, FIRST_RESULT_OFFSET);
+    }
+    forward(frameBytes);
+  };
+}
+
 test('node browser', async ({ page, preview }) => {
   const stalledBrowse = proxy.stallResponses(({ name }) => name === 'Browse');
   await openScreen({ page, preview }, '/server/server-1/browser');
@@ -98,6 +113,20 @@ test('node browser', async ({ page, preview }) => {
 
   await preview.unplugNetwork();
   await captureScreenshots(page, 'browser/offline');
+});
+
+test('browse failures', async ({ page, preview }) => {
+  refuseRequests('Browse', StatusCodes.BadUserAccessDenied);
+  await openScreen({ page, preview }, '/server/server-1/browser');
+  await expect(page.getByText('The nodes could not be loaded')).toBeVisible();
+  await captureScreenshots(page, 'browser/root-error');
+
+  proxy.clearFaults();
+  await clickButtons(page, 'Load again', 'Expand NetworkSet');
+  await expect(page.getByText('Nothing to show here')).toBeVisible();
+  refuseRequests('Browse', StatusCodes.BadUserAccessDenied);
+  await clickButtons(page, 'Expand Line1');
+  await captureScreenshots(page, 'browser/branch-error');
 });
 
 test('empty table', async ({ page, preview }) => {
@@ -207,4 +236,18 @@ test('write outcomes', async ({ page, preview }) => {
   await captureScreenshots(page, 'write/outcome-unknown');
   await valueField.fill('1250');
   await captureScreenshots(page, 'write/offline');
+});
+
+test('array rewrite', async ({ page, preview }) => {
+  await openScreen({ page, preview }, '/table/table-1', WRITABLE_TAGS);
+  await expect(getTagRow(page, 'Recipe')).toContainText('Good');
+  refuseRequests('Write', StatusCodes.BadWriteNotSupported);
+
+  await clickButtons(page, /^NozzleOffsets/);
+  await page.getByLabel('Element index').fill('2');
+  await page.getByLabel('New value').fill('-3');
+  await clickButtons(page, 'Write -3 ms to [2]');
+  await captureScreenshots(page, 'write/element-refused');
+  await clickButtons(page, 'Rewrite the whole array…');
+  await captureScreenshots(page, 'write/rewrite-confirmation');
 });

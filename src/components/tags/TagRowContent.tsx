@@ -1,5 +1,5 @@
 import Pencil from 'lucide-react-native/icons/pencil';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
@@ -14,6 +14,27 @@ import { BuiltInType } from '@/opcua/builtInTypes';
 import { TagValueCell } from './TagValueCell';
 import { UNRESOLVED_TEXTS } from './unresolvedTexts';
 import { type TableSource, useTagReading } from './useTagReading';
+
+const TagName = memo(function TagName({
+  label,
+  isWritable,
+}: {
+  label: string;
+  isWritable: boolean;
+}): ReactElement {
+  return (
+    <View className="flex-row items-center gap-1.5">
+      <Text font="medium" numberOfLines={2} className="shrink">
+        {label}
+      </Text>
+      {isWritable && (
+        <View role="img" aria-label="Writable">
+          <Icon icon={Pencil} color="primary" size={13} />
+        </View>
+      )}
+    </View>
+  );
+});
 
 function MissingValueStatus({ linkState }: { linkState?: TagLink['state'] }): ReactElement {
   if (linkState === 'conflict' || linkState === 'missing') {
@@ -46,16 +67,7 @@ export function TagRowContent({ tag, source }: { tag: Tag; source: TableSource }
   return (
     <>
       <View className="flex-1 gap-0.5">
-        <View className="flex-row items-center gap-1.5">
-          <Text font="medium" numberOfLines={2} className="shrink">
-            {tag.label}
-          </Text>
-          {isWritable && (
-            <View role="img" aria-label="Writable">
-              <Icon icon={Pencil} color="primary" size={13} />
-            </View>
-          )}
-        </View>
+        <TagName label={tag.label} isWritable={isWritable} />
         {dataValue ? (
           <ValueStatus dataValue={dataValue} />
         ) : (

@@ -49,6 +49,7 @@ export type ConnectErrorReason =
   | 'clientCertificateRejected'
   | 'certificateTimeInvalid'
   | 'passwordUnencrypted'
+  | 'passwordUnconfirmed'
   | 'userRejected'
   | 'tooManySessions'
   | 'serviceRefused';

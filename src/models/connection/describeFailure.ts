@@ -105,6 +105,11 @@ const SERVER_FAILURES = {
     remedy: 'Choose an endpoint that encrypts, or connect again and agree to send it as it is.',
     action: 'editServer',
   }),
+  passwordUnconfirmed: ({ server: { username = '' } }) => ({
+    title: 'The server did not confirm the login',
+    remedy: `Some servers refuse a wrong password this way. Check the password of "${username}" and the cable. The app stops trying by itself, because that could lock the account.`,
+    action: 'editServer',
+  }),
   userRejected: describeRejectedUser,
   tooManySessions: () => ({
     title: 'The server has too many sessions',

@@ -25,7 +25,7 @@ export const serverSchema = z.object({
   userCertificate: clientCertificateSchema.optional(),
   /** The user's consent for the current `endpointUrl`. Never exported. */
   allowUnencryptedPassword: z.boolean().optional(),
-  /** Set by an import: no screen connects this server until the user has connected it once. */
+  /** From an import or a failed login until the next session, only the user connects this server. */
   requiresManualConnect: z.boolean().optional(),
   pollMs: pollMsSchema,
   autoReconnect: z.boolean(),

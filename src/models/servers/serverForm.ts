@@ -27,7 +27,7 @@ export const serverFormSchema = z
     messageMode: z.enum(['Sign', 'SignAndEncrypt']),
     authType: z.enum(AUTH_TYPES),
     username: z.string().trim(),
-    /** Empty keeps the saved password. */
+    /** Empty keeps the password that is saved for this address. */
     password: z.string(),
     allowUnencryptedPassword: z.boolean(),
     /** The saved certificate, or one that was imported in this form. */
@@ -65,10 +65,16 @@ export function createServerFormValues(
   };
 }
 
+function hasAddress(server: Server, endpointUrl: string): boolean {
+  return getTrustKey(server.endpointUrl) === getTrustKey(endpointUrl);
+}
+
+/** A saved password is never sent to another address, which may be a mistyped one. */
+export function hasPasswordForAddress(server: Server | undefined, endpointUrl: string): boolean {
+  return server?.passwordRef !== undefined && hasAddress(server, endpointUrl);
+}
+
 /** The consent to send the password unencrypted ends when the address changes. */
 export function hasConsentForAddress(server: Server | undefined, endpointUrl: string): boolean {
-  return (
-    server?.allowUnencryptedPassword === true &&
-    getTrustKey(server.endpointUrl) === getTrustKey(endpointUrl)
-  );
+  return server?.allowUnencryptedPassword === true && hasAddress(server, endpointUrl);
 }

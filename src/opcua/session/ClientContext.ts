@@ -3,8 +3,8 @@ import type { TcpProvider } from '@/platform/tcp';
 
 export interface ClientTimeouts {
   /**
-   * The wait for each step of connecting. It is not a total, because a small PLC needs seconds
-   * for each of the three steps that use its private key.
+   * Applies to the TCP handshake together with Hello, and then to each request. It is not a total,
+   * because a small PLC needs seconds for each of the three requests that use its private key.
    */
   connectTimeoutMs: number;
   requestTimeoutMs: number;

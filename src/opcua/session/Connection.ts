@@ -14,6 +14,12 @@ import { StatusCodes } from '../generated/StatusCodes';
 import { NONCE_SIZE } from '../security/securityPolicies';
 import { createOpcUaServices } from '../services/createOpcUaServices';
 
+/** BadIdentityTokenInvalid is not among them: in a reactivation, an outdated nonce causes it too. */
+const PASSWORD_REFUSAL_STATUS_CODES: readonly number[] = [
+  StatusCodes.BadUserAccessDenied,
+  StatusCodes.BadIdentityTokenRejected,
+];
+
 /** Resolves when `promise` settles, or after `timeoutMs`. */
 function waitUntilSettled(promise: Promise<unknown>, timeoutMs: number): Promise<void> {
   return new Promise((resolve) => {
@@ -100,9 +106,14 @@ export class Connection {
     if (previousSession) return previousSession;
     const session = await this.createSession(trustedChannel);
     this.throwIfEnded();
-    this.progress.sentAuthType = this.options.userIdentity.authType;
-    await session.activate(trustedChannel);
+    await this.activateSession(session, trustedChannel);
     return session;
+  }
+
+  private async activateSession(session: Session, trustedChannel: TrustedChannel): Promise<void> {
+    this.progress.pendingAuthType = this.options.userIdentity.authType;
+    await session.activate(trustedChannel);
+    this.progress.pendingAuthType = undefined;
   }
 
   /** Returns `null` when a new session is needed (OPC 10000-4 §6.7). */
@@ -110,13 +121,14 @@ export class Connection {
     const { session } = this;
     if (!session?.matchesEndpoint(trustedChannel.endpoint)) return null;
     try {
-      await session.activate(trustedChannel);
+      await this.activateSession(session, trustedChannel);
       return session;
     } catch (error) {
       if (!(error instanceof ServiceError)) throw error;
       // Sending a rejected password again would count twice towards an account lockout.
       const hasPassword = this.options.userIdentity.authType === 'username';
-      if (hasPassword && error.statusCode === StatusCodes.BadUserAccessDenied) throw error;
+      if (hasPassword && PASSWORD_REFUSAL_STATUS_CODES.includes(error.statusCode)) throw error;
+      this.progress.pendingAuthType = undefined;
       return null;
     }
   }

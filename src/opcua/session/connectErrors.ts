@@ -17,7 +17,8 @@ import { getStatusName } from '../statusCodes';
 /** What a connect has learned so far. Each step updates it, so that a failure can be explained. */
 export interface ConnectProgress extends Omit<ConnectErrorDetails, 'reason' | 'statusCode'> {
   hasSentClientCertificate?: boolean;
-  sentAuthType?: AuthType;
+  /** Set from sending ActivateSession until the server has accepted it. */
+  pendingAuthType?: AuthType;
 }
 
 const REASONS_BY_TCP_REASON: Partial<Record<TcpErrorReason, ConnectErrorReason>> = {
@@ -45,7 +46,6 @@ const REASONS_BY_STATUS_NAME: Record<string, ConnectErrorReason> = {
 const STAGES_BY_REASON: Partial<Record<ConnectErrorReason, ConnectStage>> = {
   hostNotFound: 'network',
   hostUnreachable: 'network',
-  authTypeNotOffered: 'login',
   passwordUnencrypted: 'login',
   serverCertificateInvalid: 'certificate',
   serverCertificateUntrusted: 'certificate',
@@ -53,6 +53,13 @@ const STAGES_BY_REASON: Partial<Record<ConnectErrorReason, ConnectStage>> = {
   clientCertificateRejected: 'certificate',
   certificateTimeInvalid: 'certificate',
 };
+
+/** Some servers refuse a password in these ways instead of with a status that names the user. */
+const POSSIBLE_REFUSAL_REASONS: readonly ConnectErrorReason[] = [
+  'connectionClosed',
+  'serviceRefused',
+  'timeout',
+];
 
 function getStatusReason(statusCode: StatusCode, progress: ConnectProgress): ConnectErrorReason {
   const statusName = getStatusName(statusCode);
@@ -62,8 +69,11 @@ function getStatusReason(statusCode: StatusCode, progress: ConnectProgress): Con
   // The remaining codes do not name a credential, so they refer to the last one that fits.
   const isCertificateStatus = statusName.startsWith('BadCertificate');
   if (!isCertificateStatus && statusName !== 'BadSecurityChecksFailed') return 'serviceRefused';
-  const { sentAuthType, hasSentClientCertificate } = progress;
-  if (sentAuthType === 'certificate' || (sentAuthType === 'username' && !isCertificateStatus)) {
+  const { pendingAuthType, hasSentClientCertificate } = progress;
+  if (
+    pendingAuthType === 'certificate' ||
+    (pendingAuthType === 'username' && !isCertificateStatus)
+  ) {
     return 'userRejected';
   }
   return hasSentClientCertificate ? 'clientCertificateRejected' : 'serviceRefused';
@@ -85,10 +95,13 @@ export function toConnectError(thrownError: unknown, progress: ConnectProgress):
   const error = ((thrownError as Error).cause ?? thrownError) as Error;
   const statusCode =
     error instanceof ServiceError || error instanceof ChannelError ? error.statusCode : undefined;
-  const reason =
+  const observedReason =
     statusCode === undefined
       ? getErrorReason(error, progress)
       : getStatusReason(statusCode, progress);
+  const mayBeWrongPassword =
+    progress.pendingAuthType === 'username' && POSSIBLE_REFUSAL_REASONS.includes(observedReason);
+  const reason = mayBeWrongPassword ? 'passwordUnconfirmed' : observedReason;
   const stage = STAGES_BY_REASON[reason] ?? (error instanceof TcpError ? 'tcp' : progress.stage);
   const { serverCertificate, offeredEndpoints, clockOffsetMs } = progress;
   return new ConnectError(

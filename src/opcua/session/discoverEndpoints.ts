@@ -29,6 +29,8 @@ interface DiscoveredEndpoint {
 }
 
 export interface Discovery {
+  /** As the server listed them, including the invalid ones that `endpoints` omits. */
+  descriptions: EndpointDescription[];
   endpoints: DiscoveredEndpoint[];
   clockOffsetMs: number | undefined;
 }
@@ -95,12 +97,15 @@ export async function discoverEndpoints(
     );
     const { timestamp } = responseHeader;
     const clockOffsetMs = timestamp > MIN_DATE_TIME_MS ? timestamp - Date.now() : undefined;
+    const descriptions = response.endpoints.filter(isOpcTcpEndpoint);
     const endpoints = await Promise.all(
-      response.endpoints
-        .filter(isOpcTcpEndpoint)
-        .map((description) => describeEndpoint(crypto, description)),
+      descriptions.map((description) => describeEndpoint(crypto, description)),
     );
-    return { endpoints: endpoints.filter((endpoint) => endpoint !== null), clockOffsetMs };
+    return {
+      descriptions,
+      endpoints: endpoints.filter((endpoint) => endpoint !== null),
+      clockOffsetMs,
+    };
   } finally {
     channel.close();
   }

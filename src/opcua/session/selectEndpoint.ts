@@ -62,7 +62,7 @@ function getEndpointSecurity(
  * the server is trusted and the user's credentials may be sent to it.
  */
 export function selectEndpoint(
-  { endpoints }: Discovery,
+  { descriptions, endpoints }: Discovery,
   options: ConnectOptions,
   progress: ConnectProgress,
 ): SelectedEndpoint {
@@ -108,7 +108,7 @@ export function selectEndpoint(
   return {
     url: { ...enteredUrl, path: getAdvertisedPath(selected.description) },
     description: selected.description,
-    discoveredDescriptions: endpoints.map(({ description }) => description),
+    discoveredDescriptions: descriptions,
     serverCertificate,
     security: getEndpointSecurity(options, serverCertificate),
     applicationCredentials: options.applicationCredentials,

@@ -24,7 +24,7 @@ const RENEWAL_TIMEOUT_MS = 30_000;
 interface ChannelOptions {
   tcp: TcpProvider;
   networkInterface: NetworkInterface | null;
-  /** Applies separately to the TCP handshake, to Hello and to the first OpenSecureChannel. */
+  /** Applies once to `connect` and once to `open`. */
   timeoutMs: number;
   /** Closes the channel in any state. */
   signal?: AbortSignal;
@@ -73,8 +73,10 @@ export class SecureChannel {
     if (signal?.aborted) throw new ChannelError('aborted', 'signal is aborted');
     signal?.addEventListener('abort', this.handleAbort);
     const { host, port } = url;
+    const deadlineMs = performance.now() + timeoutMs;
     await this.transport.connect(tcp, { host, port, networkInterface, timeoutMs });
-    this.limits = await this.transport.exchangeHello(formatNetworkUrl(url), timeoutMs);
+    const remainingMs = Math.max(Math.floor(deadlineMs - performance.now()), 0);
+    this.limits = await this.transport.exchangeHello(formatNetworkUrl(url), remainingMs);
   }
 
   /** Obtains the first security token. Call it after `connect`. */

@@ -1,12 +1,13 @@
-import { storeCertificateKey } from '@/services/certificates/storedCertificates';
-import { createSelfSignedCertificate } from '@/services/certificates/x509/createSelfSignedCertificate';
+import { ConnectError } from '@/opcua/errors';
 
 import { TEST_LOGIN } from '../../../dev/simulator/logins';
-import { computeOpenSslThumbprint } from '../../../tests/support/certificateFixtures';
 import { USERNAME_LOGIN } from '../../../tests/support/connectionFixtures';
-import { flushPromises, setUpConnectionTests } from '../../../tests/support/setUpConnectionTests';
-
-const SIGNED = { securityPolicy: 'Basic256Sha256', messageMode: 'Sign' } as const;
+import {
+  flushPromises,
+  SERVER_ID,
+  setUpConnectionTests,
+} from '../../../tests/support/setUpConnectionTests';
+import { startConnectionServices } from '../../../tests/support/startConnectionServices';
 
 const startApp = setUpConnectionTests();
 type App = Awaited<ReturnType<typeof startApp>>;
@@ -56,6 +57,17 @@ describe('a wrong password', () => {
     expect(app.getConnectCount()).toBe(1);
   });
 
+  it('is not sent again after the app restarts', async () => {
+    const app = await startRefusedApp();
+    app.stop();
+    const { connectionManager, opcUaServer } = await startConnectionServices(app.platform);
+
+    connectionManager.requestConnection(SERVER_ID);
+    await flushPromises();
+
+    expect(opcUaServer.requests.connect).toEqual([]);
+  });
+
   it('is replaced by an edit, which connects', async () => {
     const app = await startRefusedApp();
 
@@ -63,6 +75,61 @@ describe('a wrong password', () => {
     await app.updateServer({ passwordRef: 'password-2' });
 
     expect(app.getConnection().state).toBe('connected');
+  });
+});
+
+describe('a password that the server does not confirm', () => {
+  function failNextLogin({ opcUaServer }: App) {
+    const details = { stage: 'login', reason: 'passwordUnconfirmed' } as const;
+    opcUaServer.failNextRequest('connect', new ConnectError(details, 'server closed the socket'));
+  }
+
+  async function startConnectedApp() {
+    const app = await startApp(USERNAME_LOGIN);
+    await app.requestConnection();
+    return app;
+  }
+
+  it('is not sent again when it has never been accepted', async () => {
+    const app = await startApp(USERNAME_LOGIN);
+    failNextLogin(app);
+
+    await app.requestConnection();
+    await jest.advanceTimersByTimeAsync(120_000);
+
+    expect(app.getConnectCount()).toBe(1);
+  });
+
+  it('is sent once more when it was accepted before', async () => {
+    const app = await startConnectedApp();
+    failNextLogin(app);
+
+    app.opcUaServer.dropConnections();
+    await jest.advanceTimersByTimeAsync(120_000);
+
+    expect(app.getConnection().state).toBe('connected');
+  });
+
+  it('is not sent a third time', async () => {
+    const app = await startConnectedApp();
+    failNextLogin(app);
+    failNextLogin(app);
+
+    app.opcUaServer.dropConnections();
+    await jest.advanceTimersByTimeAsync(120_000);
+
+    expect(app.getConnection().state).toBe('error');
+  });
+
+  it('is not sent again when it replaced an accepted one', async () => {
+    const app = await startConnectedApp();
+    app.platform.secrets.entries.set('password-2', 'wrong');
+    failNextLogin(app);
+
+    await app.updateServer({ passwordRef: 'password-2' });
+    await jest.advanceTimersByTimeAsync(120_000);
+
+    expect(app.getConnectCount()).toBe(2);
   });
 });
 
@@ -128,52 +195,5 @@ describe('an unencrypted password', () => {
 
     expect(app.getConnection().state).toBe('connected');
     expect(app.getServer().allowUnencryptedPassword).toBe(true);
-  });
-});
-
-describe('certificates', () => {
-  it('generates no client certificate for an anonymous login with policy None', async () => {
-    const app = await startApp();
-
-    await app.requestConnection();
-
-    expect(app.getSettings().clientCertificate).toBeNull();
-  });
-
-  it('connects again with a regenerated client certificate', async () => {
-    const app = await startApp(SIGNED);
-    await app.requestConnection();
-
-    const { applicationUri } = await app.clientCertificateManager.generateCertificate();
-    await flushPromises();
-
-    expect(app.opcUaServer.requests.connect[1].applicationCredentials).toMatchObject({
-      applicationUri,
-    });
-  });
-
-  it('reports a client certificate whose key is missing', async () => {
-    const app = await startApp(SIGNED);
-    await app.clientCertificateManager.generateCertificate();
-    app.platform.secrets.entries.clear();
-
-    await app.requestConnection();
-
-    expect(app.getConnection()).toMatchObject({
-      state: 'error',
-      lastError: { reason: 'clientKeyMissing' },
-    });
-  });
-
-  it('logs in with the user certificate instead of the client certificate', async () => {
-    const app = await startApp({ ...SIGNED, authType: 'certificate' });
-    const bundle = await createSelfSignedCertificate(app.platform.crypto);
-    await app.updateServer({ userCertificate: await storeCertificateKey(app.platform, bundle) });
-
-    await app.requestConnection();
-
-    const [{ userIdentity }] = app.opcUaServer.requests.connect;
-    const certificateDer = 'certificateDer' in userIdentity ? userIdentity.certificateDer : '';
-    expect(computeOpenSslThumbprint(certificateDer)).toBe(bundle.thumbprint);
   });
 });

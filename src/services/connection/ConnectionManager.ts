@@ -7,9 +7,8 @@ import { createConnectionStore } from '@/stores/connectionStore';
 
 import type { ConnectionContext } from './ConnectionContext';
 import { toConnectionFailure } from './connectionFailures';
-import { selectServerInterface } from './selectServerInterface';
 import { ServerConnection } from './ServerConnection';
-import { updateServerRecord } from './updateServerRecord';
+import { selectServerInterface } from './serverInterface';
 
 export type EndpointsResult =
   | { endpoints: Endpoint[]; failure?: undefined }
@@ -44,7 +43,7 @@ export class ConnectionManager {
 
   /**
    * Connects a server that a screen needs, unless the user has disconnected it, it has failed, or
-   * it was imported and never connected. Safe to call repeatedly.
+   * its record has `requiresManualConnect`. Safe to call repeatedly.
    */
   requestConnection(serverId: string): void {
     this.getConnection(serverId)?.requestConnection();
@@ -52,11 +51,6 @@ export class ConnectionManager {
 
   /** Connects on the user's request, or ends the current retry delay. */
   connect(serverId: string): void {
-    const server = this.findServer(serverId);
-    if (server?.requiresManualConnect) {
-      const changes = { requiresManualConnect: undefined };
-      updateServerRecord(this.context.workspaceRepository, server, changes);
-    }
     this.getConnection(serverId)?.connect();
   }
 

@@ -1,11 +1,9 @@
 import { getReconnectDelayMs } from '@/lib/backoff';
 import type { ConnectionFailure } from '@/models/connection/ConnectionFailure';
-import { selectInterface } from '@/models/connection/interfaceChoice';
-import { isRetryableFailure } from '@/models/connection/isRetryableFailure';
+import { isLoginFailure, isRetryableFailure } from '@/models/connection/retryRules';
 import type { TrustDecision } from '@/models/connection/trust';
 import type { Server } from '@/models/records/server';
 import { needsApplicationCredentials } from '@/opcua/connectionTypes';
-import { parseEndpointUrl } from '@/opcua/endpointUrl';
 import type { OpcUaClient } from '@/opcua/OpcUaClient';
 import type { NetworkInterface } from '@/platform/network';
 import { type ConnectionState, DISCONNECTED_STATE } from '@/stores/connectionStore';
@@ -20,7 +18,8 @@ import {
 } from './connectServer';
 import { createServerSession } from './createServerSession';
 import { FAILURE_PROMPTS, type FailurePrompt } from './failurePrompts';
-import { selectServerInterface } from './selectServerInterface';
+import { hasLinkChanged, selectServerInterface } from './serverInterface';
+import { updateServerRecord } from './updateServerRecord';
 
 /**
  * The state machine of one server. It is always in one step (an attempt, a prompt, a retry delay,
@@ -33,8 +32,9 @@ export class ServerConnection {
   private promptedFailure: ConnectionFailure | null = null;
   /** The interface of the last session, which reconnects keep. */
   private sessionInterface: NetworkInterface | null = null;
-  /** Set by Disconnect and by a refused login, so that opening a screen does not connect. */
-  private requiresManualConnect = false;
+  private isDisconnectedByUser = false;
+  /** Whether the server accepted the current credentials when they were last sent. */
+  private wasLoginAccepted = false;
   private pendingDisconnect: Promise<unknown> = Promise.resolve();
 
   constructor(
@@ -46,13 +46,13 @@ export class ServerConnection {
   }
 
   requestConnection(): void {
-    const isManual = this.requiresManualConnect || this.server.requiresManualConnect;
+    const isManual = this.isDisconnectedByUser || this.server.requiresManualConnect;
     if (this.current.state === 'disconnected' && !isManual) this.connect();
   }
 
   connect(): void {
     const { state } = this.current;
-    this.requiresManualConnect = false;
+    this.isDisconnectedByUser = false;
     if (state === 'reconnecting') {
       this.startAttempt({ attempt: 0 });
     } else if (state !== 'connected' && state !== 'connecting') {
@@ -62,7 +62,7 @@ export class ServerConnection {
   }
 
   disconnect(): void {
-    this.requiresManualConnect = true;
+    this.isDisconnectedByUser = true;
     this.close();
   }
 
@@ -74,11 +74,12 @@ export class ServerConnection {
   }
 
   handleServerChange(server: Server): void {
-    const previousServer = this.server;
     const { state } = this.current;
+    const hasChanges = hasConnectionChanges(this.server, server);
+    if (hasChanges) this.wasLoginAccepted = false;
+    if (server.endpointUrl !== this.server.endpointUrl) this.sessionInterface = null;
     this.server = server;
-    if (server.endpointUrl !== previousServer.endpointUrl) this.sessionInterface = null;
-    if (state !== 'disconnected' && hasConnectionChanges(previousServer, server)) {
+    if (hasChanges && state !== 'disconnected') {
       this.restart();
     } else if (state === 'reconnecting' && !server.autoReconnect) {
       this.closeSession();
@@ -111,8 +112,10 @@ export class ServerConnection {
   }
 
   handleNetworkChange(interfaces: readonly NetworkInterface[]): void {
-    if (this.isActive() && this.hasLinkChanged(interfaces)) {
-      const state = this.current.state === 'connecting' ? 'connecting' : 'reconnecting';
+    const { current, server, sessionInterface } = this;
+    if (!this.isActive()) return;
+    if (hasLinkChanged(interfaces, current, server.endpointUrl, sessionInterface)) {
+      const state = current.state === 'connecting' ? 'connecting' : 'reconnecting';
       this.startAttempt({ state, attempt: 0 });
     }
   }
@@ -129,21 +132,8 @@ export class ServerConnection {
     return !isIdle && !this.promptedFailure;
   }
 
-  /** A session needs its own interface; an attempt moves to the one that would be selected now. */
-  private hasLinkChanged(interfaces: readonly NetworkInterface[]): boolean {
-    const { session, networkInterface } = this.current;
-    if (!networkInterface) return true;
-    if (session) {
-      return !interfaces.find(({ name }) => name === networkInterface.name)?.addresses.length;
-    }
-    const { host } = parseEndpointUrl(this.server.endpointUrl);
-    const selected = selectInterface(interfaces, host, this.sessionInterface);
-    return JSON.stringify(selected) !== JSON.stringify(networkInterface);
-  }
-
   private restart(): void {
     this.closeSession();
-    this.requiresManualConnect = false;
     this.startAttempt({ ...DISCONNECTED_STATE, state: 'connecting' });
   }
 
@@ -192,6 +182,8 @@ export class ServerConnection {
     const info = await connectServer(context, options);
     if (signal.aborted) return;
     this.sessionInterface = networkInterface;
+    this.wasLoginAccepted = true;
+    this.saveManualConnect(undefined);
     const session = createServerSession(server.id, client, info, signal);
     this.setState({ state: 'connected', attempt: 0, session });
     // The trust record may have been deleted since the client checked it.
@@ -200,16 +192,22 @@ export class ServerConnection {
 
   private handleFailure(failure: ConnectionFailure): void {
     const prompt = FAILURE_PROMPTS[failure.reason];
-    const isRetryable = isRetryableFailure(failure, this.server.authType);
+    const isRetryable = isRetryableFailure(failure, this.wasLoginAccepted);
+    if (isLoginFailure(failure)) this.wasLoginAccepted = false;
     if (prompt) {
       void this.runPrompt(prompt, failure);
     } else if (isRetryable && this.server.autoReconnect) {
       this.startRetryDelay(failure);
     } else {
-      this.requiresManualConnect = !isRetryable && failure.stage === 'login';
       const state = failure.reason === 'serverCertificateChanged' ? 'rejected' : 'error';
       this.startStep({ state, lastError: failure });
+      if (isLoginFailure(failure)) this.saveManualConnect(true);
     }
+  }
+
+  private saveManualConnect(requiresManualConnect: true | undefined): void {
+    if (requiresManualConnect === this.server.requiresManualConnect) return;
+    updateServerRecord(this.context.workspaceRepository, this.server, { requiresManualConnect });
   }
 
   private startRetryDelay(lastError: ConnectionFailure): void {

@@ -27,10 +27,7 @@ export function createLocalFailure(reason: LocalFailureReason, detail: string): 
 
 export function toConnectionFailure(error: unknown): ConnectionFailure {
   if (error instanceof ConnectError) {
-    const { details } = error;
-    // The endpoint list reveals this, so the certificate stage has not run.
-    const stage = details.reason === 'authTypeNotOffered' ? 'endpoint' : details.stage;
-    return { ...details, stage, detail: error.message, timeMs: Date.now() };
+    return { ...error.details, detail: error.message, timeMs: Date.now() };
   }
   if (error instanceof LocalConnectError) return createLocalFailure(error.reason, error.message);
   // Before the client is called, an attempt only parses the address and loads the credentials.

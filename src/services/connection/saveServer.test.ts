@@ -40,6 +40,22 @@ it('keeps the saved password when the field is empty', async () => {
   expect(getSecrets()).toEqual([TEST_LOGIN.password]);
 });
 
+it('keeps the saved password for another spelling of the address', async () => {
+  const { submitForm, getSecrets } = await openForm();
+
+  await submitForm({ endpointUrl: 'OPC.TCP://192.168.0.1/' });
+
+  expect(getSecrets()).toEqual([TEST_LOGIN.password]);
+});
+
+it('deletes the saved password when the address changes', async () => {
+  const { submitForm, getSecrets } = await openForm();
+
+  await submitForm({ endpointUrl: '192.168.0.2' });
+
+  expect(getSecrets()).toEqual([]);
+});
+
 it('replaces the saved password, with its spaces', async () => {
   const { submitForm, getSecrets } = await openForm();
 

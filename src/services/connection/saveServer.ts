@@ -2,7 +2,11 @@ import { upsertRecord } from '@/lib/records';
 import { getNextSortIndex } from '@/lib/sortIndex';
 import type { Server } from '@/models/records/server';
 import type { WorkspaceDocument } from '@/models/records/workspace';
-import { hasConsentForAddress, type ServerFormOutput } from '@/models/servers/serverForm';
+import {
+  hasConsentForAddress,
+  hasPasswordForAddress,
+  type ServerFormOutput,
+} from '@/models/servers/serverForm';
 import { storeCertificateKey } from '@/services/certificates/storedCertificates';
 
 import type { ConnectionContext } from './ConnectionContext';
@@ -32,9 +36,10 @@ function getLoginFields(
 ): Partial<Server> {
   if (form.authType === 'username') {
     const hasConsent = hasConsentForAddress(previous, form.endpointUrl);
+    const hasPassword = hasPasswordForAddress(previous, form.endpointUrl);
     return {
       username: form.username,
-      passwordRef: newSecrets.passwordRef ?? previous?.passwordRef,
+      passwordRef: newSecrets.passwordRef ?? (hasPassword ? previous?.passwordRef : undefined),
       allowUnencryptedPassword: (hasConsent && form.allowUnencryptedPassword) || undefined,
     };
   }

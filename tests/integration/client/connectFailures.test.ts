@@ -1,6 +1,6 @@
 import { createOpcUaClient } from '@/opcua/createOpcUaClient';
 import { StatusCodes } from '@/opcua/generated/StatusCodes';
-import { TcpError } from '@/platform/tcp';
+import { TcpError, type TcpSocket } from '@/platform/tcp';
 
 import { nodeCrypto } from '../../../dev/node/nodeCrypto';
 import {
@@ -60,6 +60,21 @@ it('opens the socket on the given interface with a timeout of 10 s', async () =>
     networkInterface,
     timeoutMs: 10_000,
   });
+});
+
+it('fails 10 s after the start when a host accepts the socket late and stays silent', async () => {
+  jest.useFakeTimers();
+  const socket = { localAddress: null, peerCertificateDer: null, write() {}, close() {} };
+  const tcp = {
+    connect: () => new Promise<TcpSocket>((resolve) => setTimeout(resolve, 7_000, socket)),
+  };
+  const client = createOpcUaClient({ tcp, crypto: nodeCrypto });
+  const onFailure = jest.fn();
+  client.connect(createConnectOptions('plc.invalid')).catch(onFailure);
+
+  await jest.advanceTimersByTimeAsync(10_000);
+
+  expect(onFailure.mock.calls).toMatchObject([[{ details: { reason: 'timeout' } }]]);
 });
 
 it('reports a port that speaks another protocol', async () => {

@@ -157,6 +157,18 @@ describe('a CreateSession response', () => {
     await expect(connectClient(server, SIGNED)).resolves.toBeDefined();
   });
 
+  it('may repeat an unusable endpoint that has policy None with mode Sign', async () => {
+    const addUnusableEndpoint = (endpoint: EndpointDescription) => [
+      endpoint,
+      { ...endpoint, securityPolicyUri: getSecurityPolicyUri('None') },
+    ];
+    const server = await startWithSessionChange(changeEndpoints(addUnusableEndpoint));
+    server.script.handlers.GetEndpoints = ({ response, sendResponse }) =>
+      sendResponse({ endpoints: addUnusableEndpoint(response.endpoints[0]) });
+
+    await expect(connectClient(server, SIGNED)).resolves.toBeDefined();
+  });
+
   it('may omit the certificate when neither the channel nor the user token uses it', async () => {
     const server = await startWithSessionChange(() => ({ serverCertificate: null }), {});
 

@@ -7,20 +7,29 @@ import { updateServerRecord } from '@/services/connection/updateServerRecord';
 import { setUpRealConnections } from './setUpRealConnections';
 import { nodeCrypto } from '../../../dev/node/nodeCrypto';
 import { TEST_LOGIN } from '../../../dev/simulator/logins';
-import { createTestCredentials } from '../../../dev/simulator/testCredentials';
+import {
+  createTestCredentials,
+  type TestCredentials,
+} from '../../../dev/simulator/testCredentials';
 import { createTestTrustedServer, USERNAME_LOGIN } from '../../support/connectionFixtures';
 import { ENCRYPTED, SECURITY_PAIRS } from '../../support/testClient';
 
+const AUTHORITY = createTestCredentials({ commonName: 'Plant CA', isAuthority: true });
+
 const startApp = setUpRealConnections();
 
-async function importPem(purpose: CertificateImport['purpose'], commonName: string) {
+async function importPem(
+  purpose: CertificateImport['purpose'],
+  commonName: string,
+  issuer?: TestCredentials,
+) {
   const { certificatePem, privateKeyPem } = createTestCredentials({
     commonName,
     applicationUri: 'urn:example:client',
+    issuer,
   });
-  const files = [
-    { fileName: 'hmi.pem', bytes: new TextEncoder().encode(certificatePem + privateKeyPem) },
-  ];
+  const text = certificatePem + (issuer?.certificatePem ?? '') + privateKeyPem;
+  const files = [{ fileName: 'hmi.pem', bytes: new TextEncoder().encode(text) }];
   const outcome = await importCertificate(nodeCrypto, { purpose, files, passphrase: '' });
   if (outcome.status !== 'complete') throw new Error(`status is ${outcome.status}`);
   return outcome.bundle;
@@ -49,11 +58,25 @@ it('sends the application URI of an imported client certificate', async () => {
   expect(app.proxy.hasRelayedText('\x12\0\0\0urn:example:client')).toBe(true);
 });
 
-it('logs in with an imported user certificate', async () => {
+it('connects with a client certificate that is followed by its issuer', async () => {
+  const app = await startApp(ENCRYPTED);
+  await app.clientCertificateManager.replaceCertificate(
+    await importPem('application', 'Test client', AUTHORITY),
+  );
+
+  await app.connectUntil('connected');
+
+  expect(app.getConnection().lastError).toBeNull();
+});
+
+it.each([
+  ['is self-signed', undefined],
+  ['is followed by its issuer', AUTHORITY],
+])('logs in with a user certificate that %s', async (_, issuer) => {
   const app = await startApp({ ...ENCRYPTED, authType: 'certificate' });
   const userCertificate = await storeCertificateKey(
     app.platform,
-    await importPem('user', 'Test user'),
+    await importPem('user', 'Test user', issuer),
   );
   updateServerRecord(app.workspaceRepository, app.server, { userCertificate });
 

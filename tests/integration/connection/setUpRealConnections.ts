@@ -12,6 +12,9 @@ import { type Simulator, startSimulator } from '../../support/startSimulator';
 import { waitUntil } from '../../support/waitUntil';
 import { createTestServer, createTestWorkspace } from '../../support/workspaceFixtures';
 
+/** These tests run on real timers, which must not expire on a slow machine. */
+const TIMEOUTS = { connectTimeoutMs: 60_000, closeTimeoutMs: 15_000 };
+
 /**
  * Starts one simulator for the file. The returned function starts the services with the real
  * client and one server, whose address is a fault proxy in front of the simulator.
@@ -34,7 +37,9 @@ export function setUpRealConnections() {
       { securityMode: 'development', ...settings },
       { tcp: nodeTcp, network: new FakeNetwork([LOOPBACK_INTERFACE]) },
     );
-    const services = await startConnectionServices(platform, createOpcUaClient);
+    const services = await startConnectionServices(platform, () =>
+      createOpcUaClient(platform, TIMEOUTS),
+    );
     const getConnection = (serverId = server.id) =>
       services.connectionManager.store.getState().connections[serverId] ?? DISCONNECTED_STATE;
     const waitForState = (state: ConnectionState['state'], serverId?: string) =>

@@ -1,6 +1,3 @@
-import type { AuthType } from '@/opcua/connectionTypes';
-import { StatusCodes } from '@/opcua/generated/StatusCodes';
-
 import type { ConnectionFailure } from './ConnectionFailure';
 
 /** These can end without any change on the phone, such as when the PLC starts to trust the app. */
@@ -16,36 +13,27 @@ const RETRYABLE_REASONS: readonly ConnectionFailure['reason'][] = [
   'connectionClosed',
   'connectionLost',
   'protocolViolation',
+  'serviceRefused',
   'tooManySessions',
   'clientCertificateRejected',
   'certificateTimeInvalid',
 ];
 
-const TEMPORARY_STATUS_CODES: readonly (number | undefined)[] = [
-  StatusCodes.BadOutOfMemory,
-  StatusCodes.BadOutOfService,
-  StatusCodes.BadResourceUnavailable,
-  StatusCodes.BadSecureChannelClosed,
-  StatusCodes.BadServerHalted,
-  StatusCodes.BadServerNotConnected,
-  StatusCodes.BadServerTooBusy,
-  StatusCodes.BadSessionClosed,
-  StatusCodes.BadSessionIdInvalid,
-  StatusCodes.BadShutdown,
-  StatusCodes.BadTimeout,
-];
-
 /** Whether connecting again with the same settings can succeed and cannot lock an account. */
-export function isRetryableFailure(failure: ConnectionFailure, authType: AuthType): boolean {
+export function isRetryableFailure(failure: ConnectionFailure, wasLoginAccepted: boolean): boolean {
   switch (failure.reason) {
     case 'endpointNotOffered':
       // A server that is still starting may list no endpoints.
       return failure.offeredEndpoints?.length === 0;
-    case 'serviceRefused': {
-      const mayBeWrongPassword = failure.stage === 'login' && authType === 'username';
-      return !mayBeWrongPassword || TEMPORARY_STATUS_CODES.includes(failure.statusCode);
-    }
+    case 'passwordUnconfirmed':
+      // After a login that the server accepted, the likely cause is a link fault.
+      return wasLoginAccepted;
     default:
       return RETRYABLE_REASONS.includes(failure.reason);
   }
+}
+
+/** Whether the server may have counted the attempt towards an account lockout. */
+export function isLoginFailure({ reason }: ConnectionFailure): boolean {
+  return reason === 'userRejected' || reason === 'passwordUnconfirmed';
 }

@@ -1,10 +1,10 @@
-import { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { type ReactElement, useEffect } from 'react';
 import { useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 
 import { SelectField } from '@/components/ui/SelectField';
 import { SheetActions } from '@/components/ui/SheetActions';
+import { SheetScrollView } from '@/components/ui/SheetScrollView';
 import { usePlatform } from '@/hooks/useDependencies';
 import {
   createPreviewDraft,
@@ -47,7 +47,7 @@ export function WidgetForm({
 
   return (
     <>
-      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+      <SheetScrollView>
         <WidgetPreview draft={draft} />
         <View className="gap-3.5 px-5 py-4">
           <WidgetTypePicker value={values.type} onChange={changeType} />
@@ -67,7 +67,7 @@ export function WidgetForm({
             />
           )}
         </View>
-      </BottomSheetScrollView>
+      </SheetScrollView>
       <View className="border-t border-border px-5 pt-3 pb-safe-offset-3">
         <SheetActions label="Save" onPress={handleSubmit(onSubmit)} onCancel={onCancel} />
       </View>

@@ -11,8 +11,8 @@ import { createTestTag } from '../support/workspaceFixtures';
 
 test.use({ simulatorOptions: { hasCompanionMachines: true, testNodes: ['builtInTypes'] } });
 
-/** After the message headers, the encoding id, the ResponseHeader and the result count. */
-const FIRST_RESULT_OFFSET = 24 + 4 + 24 + 4;
+/** After the message headers, the encoding id, the timestamp and the request handle. */
+const SERVICE_RESULT_OFFSET = 24 + 4 + 8 + 4;
 const TABLET_VIEWPORT = { width: 1024, height: 768 };
 
 const PROCESS_TAGS = [
@@ -67,12 +67,12 @@ async function openScreen({ page, preview }, url, tags = [], options = {}) {
   await clickButtons(page, 'Trust');
 }
 
-/** Replaces the status of the first result in each response of a Browse or a Write. */
+/** Replaces the ServiceResult of each response of `serviceName`. */
 function refuseRequests(serviceName: string, statusCode: number) {
   proxy.interceptFrame = ({ sender, name, bytes }, forward) => {
     const frameBytes = Buffer.from(bytes);
     if (sender === 'server' && name === serviceName) {
-      frameBytes.writeUInt32LE(statusCode, FIRST_RESULT_OFFSET);
+      frameBytes.writeUInt32LE(statusCode, SERVICE_RESULT_OFFSET);
     }
     forward(frameBytes);
   };

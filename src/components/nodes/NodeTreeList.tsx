@@ -15,6 +15,7 @@ import {
 import { useStore } from 'zustand';
 
 import { ConnectionPlaceholder } from '@/components/connection/ConnectionPlaceholder';
+import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { IsInSheetContext } from '@/components/ui/IsInSheetContext';
@@ -92,6 +93,7 @@ export function NodeTreeList({
   const RowList = use(IsInSheetContext) ? SheetList : List;
   const branches = useStore(tree.store, (state) => state.branches);
   const expandedKeys = useStore(tree.store, (state) => state.expandedKeys);
+  const rootErrorMessage = branches.get(getBranchKey(null))?.errorMessage;
   const text = useDeferredValue(filterText);
   const rows = useMemo(
     () => listTreeRows({ branches, expandedKeys }, { text, hiddenNodeClasses }),
@@ -120,6 +122,15 @@ export function NodeTreeList({
       keyExtractor={({ kind, node }) => kind + node.key}
       getItemType={({ kind, node }) => (kind === 'node' ? node.nodeClass : kind)}
       renderItem={renderItem}
+      ListHeaderComponent={
+        rootErrorMessage ? (
+          <Banner
+            tone="warning"
+            icon={CircleAlert}
+            message={`Nodes may be missing. ${rootErrorMessage}`}
+          />
+        ) : null
+      }
     />
   );
 }

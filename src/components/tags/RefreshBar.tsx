@@ -49,7 +49,7 @@ export function RefreshBar({
           </Text>
         </Text>
         {errorMessage !== null && (
-          <Text aria-live="polite" variant="caption" font="medium" color="warning">
+          <Text accessibilityLiveRegion="polite" variant="caption" font="medium" color="warning">
             {errorMessage}
           </Text>
         )}

@@ -148,6 +148,8 @@ export interface EventSubscriptionListener {
   /** The server repeats every retained condition before `onRefreshEnd` (OPC 10000-9 §4.5). */
   onRefreshStart(): void;
   onRefreshEnd(): void;
+  /** Earlier conditions may be missing until the next `onRefreshEnd`. New events still arrive. */
+  onRefreshRefused(statusCode: StatusCode): void;
   /** The server lost the subscription and refused to create it again. Not called on a lost link. */
   onError(error: Error): void;
 }

@@ -37,7 +37,7 @@ export function createResultResponse(statusCode: StatusCode) {
 /** A server that accepts subscriptions and holds Publish requests. Needs Jest's fake timers. */
 export class ScriptedEventServer {
   readonly sender: ScriptedSender;
-  /** The listener's calls: `refreshStart`, `refreshEnd`, an error, or an array of event types. */
+  /** One entry for each call of the listener. Events appear as an array of their types. */
   readonly log: unknown[] = [];
   readonly pendingPublishes: ((response: unknown) => void)[] = [];
 
@@ -62,6 +62,7 @@ export class ScriptedEventServer {
       onEvents: (events) => this.log.push(events.map(({ eventTypeId }) => eventTypeId)),
       onRefreshStart: () => this.log.push('refreshStart'),
       onRefreshEnd: () => this.log.push('refreshEnd'),
+      onRefreshRefused: (statusCode) => this.log.push({ refreshRefused: statusCode }),
       onError: (error) => this.log.push(error),
     });
   }

@@ -57,7 +57,7 @@ describe.each([
     expect(sender.getRequests(serviceName)).toHaveLength(1);
   });
 
-  it.each(['BadTimeout', 'BadResponseTooLarge'])(
+  it.each(['BadTimeout', 'BadResponseTooLarge', 'BadEncodingLimitsExceeded'])(
     'has an unknown outcome after the fault %s',
     async (statusName) => {
       const fault = createFault(StatusCodes[statusName]);

@@ -20,6 +20,7 @@ const UNKNOWN_OUTCOME_REASONS = new Map<StatusCode, ResponseMissingError['reason
   [StatusCodes.BadTimeout, 'timeout'],
   [StatusCodes.BadRequestTimeout, 'timeout'],
   [StatusCodes.BadResponseTooLarge, 'responseTooLarge'],
+  [StatusCodes.BadEncodingLimitsExceeded, 'responseTooLarge'],
 ]);
 
 /** Sends one operation that may move equipment, exactly once. */

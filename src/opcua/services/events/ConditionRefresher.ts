@@ -1,8 +1,10 @@
 import { getReconnectDelayMs } from '@/lib/backoff';
 
-import { BuiltInType } from '../../builtInTypes';
+import { BuiltInType, type StatusCode } from '../../builtInTypes';
+import { ServiceError } from '../../errors';
 import { NodeIds } from '../../generated/NodeIds';
 import { StatusCodes } from '../../generated/StatusCodes';
+import { isBadStatus } from '../../statusCodes';
 import { callMethod } from '../commands';
 import { isServiceFault } from '../operationResults';
 import type { RequestSender } from '../RequestSender';
@@ -16,6 +18,7 @@ export class ConditionRefresher {
   constructor(
     private readonly sender: RequestSender,
     private readonly subscriptionId: number,
+    private readonly onRefused: (statusCode: StatusCode) => void,
   ) {}
 
   /** Never rejects: a server without conditions refuses the call and still sends plain events. */
@@ -27,7 +30,9 @@ export class ConditionRefresher {
         inputArguments: [{ builtInType: BuiltInType.UInt32, value: this.subscriptionId }],
       });
       if (statusCode === StatusCodes.BadRefreshInProgress) this.scheduleRefresh();
+      else if (isBadStatus(statusCode)) this.reportRefusal(statusCode);
     } catch (error) {
+      if (error instanceof ServiceError) this.reportRefusal(error.statusCode);
       if (!isServiceFault(error, StatusCodes.BadServiceUnsupported)) this.scheduleRefresh();
     }
   }
@@ -49,5 +54,9 @@ export class ConditionRefresher {
   stop(): void {
     this.isStopped = true;
     clearTimeout(this.refreshTimer);
+  }
+
+  private reportRefusal(statusCode: StatusCode): void {
+    if (!this.isStopped) this.onRefused(statusCode);
   }
 }

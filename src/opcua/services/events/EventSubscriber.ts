@@ -66,7 +66,11 @@ export class EventSubscriber implements EventSubscription {
       onMessageLost: () => this.handleLostEvents(),
       onSubscriptionLost: () => void this.resubscribe(),
     });
-    const refresher = new ConditionRefresher(this.sender, subscription.subscriptionId);
+    const refresher = new ConditionRefresher(
+      this.sender,
+      subscription.subscriptionId,
+      (statusCode) => this.listener?.onRefreshRefused(statusCode),
+    );
     this.subscription = subscription;
     this.refresher = refresher;
     if (this.listener === null) return this.unsubscribe();

@@ -2,8 +2,9 @@ import { readFile } from 'node:fs/promises';
 
 import { formatThumbprint } from '@/models/certificates/formatThumbprint';
 
-import { fillField, pressButton, seedServer } from './support/connections';
 import { expect, test } from './support/fixtures';
+import { clickButtons, fillField } from './support/pageActions';
+import { seedServer } from './support/seedRecords';
 import { TEST_LOGIN } from '../../dev/simulator/logins';
 import { computeOpenSslThumbprint } from '../support/certificateFixtures';
 import { ENCRYPTED } from '../support/testClient';
@@ -16,14 +17,14 @@ test('acceptance 7: trusts a new server and rejects its replaced certificate', a
   const trustedThumbprint = formatThumbprint(simulator.thumbprintSha1);
   await seedServer(preview, { endpointUrl: simulator.endpointUrl, ...ENCRYPTED });
   await page.goto('/server/server-1/connection');
-  await pressButton(page, 'Connect');
+  await clickButtons(page, 'Connect');
   await expect(page.getByRole('dialog').getByText(trustedThumbprint)).toBeVisible();
-  await pressButton(page, 'Trust');
+  await clickButtons(page, 'Trust');
   await expect(page.getByText('Connected to a trusted server')).toBeVisible();
 
   await page.reload();
   await simulator.replaceCertificate();
-  await pressButton(page, 'Connect');
+  await clickButtons(page, 'Connect');
 
   await expect(page.getByText('Rejected').first()).toBeVisible();
   await expect(page.getByText(trustedThumbprint)).toBeVisible();
@@ -38,7 +39,7 @@ test('acceptance 11: shows stale values while unplugged and resumes after replug
 }) => {
   await seedServer(preview, { endpointUrl: simulator.endpointUrl });
   await page.goto('/table/table-1');
-  await pressButton(page, 'Trust');
+  await clickButtons(page, 'Trust');
   await expect(page.getByText(/^Good/).first()).toBeVisible();
 
   await preview.unplugNetwork();
@@ -59,13 +60,13 @@ test('adds a server with a username and connects to its strongest endpoint', asy
   await page.goto('/server/new');
 
   await fillField(page, 'Endpoint URL', `127.0.0.1:${simulator.port}`);
-  await pressButton(page, 'Get endpoints');
-  await pressButton(page, 'Use endpoint');
+  await clickButtons(page, 'Get endpoints');
+  await clickButtons(page, 'Use endpoint');
   await page.getByRole('radio', { name: 'Username' }).click();
   await fillField(page, 'Username', TEST_LOGIN.username);
   await fillField(page, 'Password', TEST_LOGIN.password);
-  await pressButton(page, 'Save and connect');
-  await pressButton(page, 'Trust');
+  await clickButtons(page, 'Save and connect');
+  await clickButtons(page, 'Trust');
 
   await expect(page.getByText('Connected to a trusted server')).toBeVisible();
   await expect(page.getByText('Aes256Sha256RsaPss · Sign and encrypt')).toBeVisible();
@@ -73,11 +74,11 @@ test('adds a server with a username and connects to its strongest endpoint', asy
 
 test('shares the client certificate that it shows', async ({ page }) => {
   await page.goto('/settings/certificate');
-  await pressButton(page, 'Generate certificate');
+  await clickButtons(page, 'Generate certificate');
 
   const [download] = await Promise.all([
     page.waitForEvent('download'),
-    pressButton(page, 'Share certificate'),
+    clickButtons(page, 'Share certificate'),
   ]);
 
   const thumbprint = computeOpenSslThumbprint(await readFile(await download.path()));

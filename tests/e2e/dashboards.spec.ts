@@ -1,6 +1,7 @@
-import { clickButton, generateDashboard, startDrag, test } from './support/dashboards';
+import { generateDashboard, startDrag, test } from './support/dashboards';
 import { expect } from './support/fixtures';
-import { seedWorkspace } from './support/pubSub';
+import { clickButtons } from './support/pageActions';
+import { seedWorkspace } from './support/seedRecords';
 import { DASHBOARD_URL } from '../support/dashboardFixtures';
 import { createPasteurizerWorkspace, getPasteurizerValues } from '../support/exampleDashboards';
 
@@ -42,7 +43,7 @@ test('acceptance 10: a generated PackML dashboard shows the state in its colour'
   const workspace = createPasteurizerWorkspace(publisher.port, simulator.endpointUrl);
   await seedWorkspace(preview, workspace, { securityMode: 'development' });
   await page.goto('/server/server-1/browser');
-  await clickButton(page, 'Expand Line1');
+  await clickButtons(page, 'Expand Line1');
 
   await generateDashboard(page, 'Filler');
 
@@ -63,11 +64,11 @@ test('a new widget with a threshold is live after saving', async ({ page, previe
   );
   publisher.getValues = getPasteurizerValues;
   await page.goto(DASHBOARD_URL);
-  for (const name of ['Add widget', /^Data:/, /^Agitator/]) await clickButton(page, name);
+  await clickButtons(page, 'Add widget', /^Data:/, /^Agitator/);
   await page.getByRole('radio', { name: 'Bar' }).click();
   await page.getByLabel('High alarm').pressSequentially('120');
 
-  await clickButton(page, 'Save');
+  await clickButtons(page, 'Save');
 
   await expect(page.getByTestId('widget-preview')).toBeHidden();
   await expect(page.getByTestId('widget-Agitator')).toContainText('High148.0');
@@ -80,7 +81,7 @@ test.describe('edit mode', () => {
   test.beforeEach(async ({ page, preview, publisher }) => {
     await seedWorkspace(preview, createPasteurizerWorkspace(publisher.port));
     await page.goto(DASHBOARD_URL);
-    await clickButton(page, 'Edit dashboard');
+    await clickButtons(page, 'Edit dashboard');
   });
 
   test('a dragged widget swaps with its neighbour and stays there after a restart', async ({

@@ -1,7 +1,6 @@
-import { fillField } from './support/connections';
 import { expect } from './support/fixtures';
+import { clickButtons, fillField } from './support/pageActions';
 import { test } from './support/proxiedServer';
-import { clickButtons } from './support/tags';
 
 test('acceptance 8: an alarm acknowledged with a comment shows as acked after the server’s event', async ({
   page,

@@ -1,9 +1,8 @@
 import { readFile } from 'node:fs/promises';
 
-import { fillField } from './support/connections';
 import { expect } from './support/fixtures';
+import { clickButtons, fillField } from './support/pageActions';
 import { test } from './support/proxiedServer';
-import { clickButtons } from './support/tags';
 import { LineNodeIds } from '../../dev/simulator/model/nodeIds';
 import { getHistoryUrl } from '../support/lineUrls';
 

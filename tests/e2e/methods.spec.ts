@@ -1,7 +1,6 @@
-import { fillField } from './support/connections';
 import { expect } from './support/fixtures';
+import { clickButtons, fillField } from './support/pageActions';
 import { test } from './support/proxiedServer';
-import { clickButtons } from './support/tags';
 
 test('a double click on the confirm button calls the method once and shows its outputs', async ({
   page,

@@ -1,6 +1,6 @@
-import { pressButton } from './support/connections';
 import { expect, test } from './support/fixtures';
-import { seedWorkspace } from './support/pubSub';
+import { clickButtons } from './support/pageActions';
+import { seedWorkspace } from './support/seedRecords';
 import { getTagRow } from './support/tags';
 import { LineNodeIds } from '../../dev/simulator/model/nodeIds';
 import { createLineTag, createTableWorkspace } from '../support/tagFixtures';
@@ -14,7 +14,7 @@ test('opens without sample data', async ({ page }) => {
 test('keeps a sheet at the bottom edge when its input takes focus', async ({ page }) => {
   await page.goto('/');
 
-  await pressButton(page, 'New workspace');
+  await clickButtons(page, 'New workspace');
   await page.getByRole('textbox', { name: 'Name' }).fill('Line 1');
 
   const createButton = page.getByRole('button', { name: 'Create', exact: true });

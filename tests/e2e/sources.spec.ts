@@ -1,5 +1,6 @@
 import { expect, test } from './support/fixtures';
-import { seedWorkspace } from './support/pubSub';
+import { clickButtons } from './support/pageActions';
+import { seedWorkspace } from './support/seedRecords';
 import { startPublishers } from '../../dev/simulator/pubsub/startPublishers';
 import { findFreeUdpPort } from '../support/socketFixtures';
 
@@ -11,7 +12,7 @@ test.beforeEach(async ({ page, preview }) => {
   publishers = await startPublishers({ host: '127.0.0.1', mqttPort: 0, udpPort });
   await seedWorkspace(preview, {});
   await page.goto('/sources');
-  await page.getByRole('button', { name: 'Add source' }).click();
+  await clickButtons(page, 'Add source');
   await page.getByRole('textbox', { name: 'Name' }).fill('Pasteurizer');
 });
 
@@ -19,12 +20,12 @@ test.afterEach(() => publishers.stop());
 
 test('builds a dashboard from the fields of a new UDP source', async ({ page }) => {
   await page.getByRole('textbox', { name: 'Port' }).fill(String(udpPort));
-  await page.getByRole('button', { name: 'Save and start' }).click();
+  await clickButtons(page, 'Save and start');
   await expect(page.getByRole('button', { name: /Pressure/ })).toBeVisible();
 
-  await page.getByRole('button', { name: 'New dashboard' }).click();
-  await page.getByRole('button', { name: 'Select all' }).click();
-  await page.getByRole('button', { name: 'Build dashboard' }).click();
+  await clickButtons(page, 'New dashboard');
+  await clickButtons(page, 'Select all');
+  await clickButtons(page, 'Build dashboard');
 
   await expect(page).toHaveURL(/\/dashboard\//);
   await expect(page.getByText('Pressure').filter({ visible: true })).toBeVisible();
@@ -37,7 +38,7 @@ test('receives JSON from a new MQTT source, also after a reload', async ({ page 
     .getByRole('textbox', { name: 'Broker URL' })
     .fill(`127.0.0.1:${publishers.broker.port}`);
   await page.getByRole('textbox', { name: 'Topic' }).fill('opcua/json/data/#');
-  await page.getByRole('button', { name: 'Save and start' }).click();
+  await clickButtons(page, 'Save and start');
   await expect(page.getByRole('button', { name: /Agitator/ })).toContainText('Int32');
 
   await page.reload();

@@ -1,6 +1,7 @@
 import { expect, test } from './support/fixtures';
-import { seedWorkspace } from './support/pubSub';
-import { clickButtons, getTagRow, swipeTagRow } from './support/tags';
+import { clickButtons } from './support/pageActions';
+import { seedWorkspace } from './support/seedRecords';
+import { getTagRow, swipeTagRow } from './support/tags';
 import { getLargeFolderChildId, LineNodeIds } from '../../dev/simulator/model/nodeIds';
 import { createLineTag, createTableWorkspace } from '../support/tagFixtures';
 
@@ -20,7 +21,7 @@ test('a new user goes from an empty app to a written tag', async ({ page, simula
     await clickButtons(page, 'New workspace');
     await page.getByRole('textbox', { name: 'Name' }).fill('Line 1');
     await clickButtons(page, 'Create');
-    await page.getByRole('button', { name: 'Add server' }).last().click();
+    await clickButtons(page, 'Add server');
     await page.getByRole('textbox', { name: 'Endpoint URL' }).fill(simulator.endpointUrl);
     await page.getByRole('textbox', { name: 'Name' }).fill('Filler PLC');
     await clickButtons(page, 'Save');

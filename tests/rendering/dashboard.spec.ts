@@ -1,7 +1,7 @@
 import { measureRendering } from './measureRendering';
 import { test } from '../e2e/support/dashboards';
 import { expect } from '../e2e/support/fixtures';
-import { seedWorkspace } from '../e2e/support/pubSub';
+import { seedWorkspace } from '../e2e/support/seedRecords';
 import {
   createDashboardWorkspace,
   createFieldRecords,

@@ -1,7 +1,7 @@
 import { measureRendering } from './measureRendering';
 import { LINE_TAGS } from '../../dev/simulator/model/tags';
 import { expect, test } from '../e2e/support/fixtures';
-import { seedWorkspace } from '../e2e/support/pubSub';
+import { seedWorkspace } from '../e2e/support/seedRecords';
 import { getTagRow } from '../e2e/support/tags';
 import { createLineTag, createTableWorkspace } from '../support/tagFixtures';
 

@@ -5,9 +5,10 @@ import { StatusCodes } from '@/opcua/generated/StatusCodes';
 
 import { FAKE_ETHERNET_INTERFACE } from '../../dev/fakes/FakeNetwork';
 import { TEST_LOGIN } from '../../dev/simulator/logins';
-import { captureScreenshots } from '../e2e/support/captureScreenshots';
-import { fillField, pressButton, seedServer } from '../e2e/support/connections';
+import { captureState } from '../e2e/support/captureScreenshots';
 import { expect, test } from '../e2e/support/fixtures';
+import { chooseFile, clickButtons, fillField } from '../e2e/support/pageActions';
+import { seedServer } from '../e2e/support/seedRecords';
 import { FIXTURE_PASSPHRASE, getCertificateFixturePath } from '../support/certificateFixtures';
 import { createTestTrustedServer, USERNAME_LOGIN } from '../support/connectionFixtures';
 import { FaultProxy } from '../support/FaultProxy';
@@ -17,47 +18,40 @@ import { ENCRYPTED } from '../support/testClient';
 
 const CONNECTION_URL = '/server/server-1/connection';
 
-async function captureState(page: Page, stateName: string, expectedText: string) {
-  await expect(page.getByText(expectedText).filter({ visible: true }).first()).toBeVisible();
-  await captureScreenshots(page, `connections/${stateName}`);
-}
-
-async function chooseFixture(page: Page, fileName: string) {
-  const fileChooser = page.waitForEvent('filechooser');
-  await pressButton(page, 'Choose file');
-  await (await fileChooser).setFiles(getCertificateFixturePath(fileName));
+function chooseFixture(page: Page, fileName: string) {
+  return chooseFile(page, 'Choose file', getCertificateFixturePath(fileName));
 }
 
 test('new server', async ({ page, preview, simulator }) => {
   await seedServer(preview, { endpointUrl: simulator.endpointUrl });
   await page.goto('/server/new');
-  await captureState(page, 'server-new', 'Get endpoints');
+  await captureState(page, 'connections/server-new', 'Get endpoints');
   await fillField(page, 'Endpoint URL', 'opc.tcp://127.0.0.1:70000');
-  await pressButton(page, 'Save');
-  await captureState(page, 'server-invalid', 'Enter a name');
+  await clickButtons(page, 'Save');
+  await captureState(page, 'connections/server-invalid', 'Enter a name');
 
   await fillField(page, 'Endpoint URL', simulator.endpointUrl);
   await fillField(page, 'Name', 'Filler PLC');
-  await pressButton(page, 'Get endpoints');
-  await captureState(page, 'server-endpoints', 'Choose an endpoint');
-  await pressButton(page, 'Use endpoint');
+  await clickButtons(page, 'Get endpoints');
+  await captureState(page, 'connections/server-endpoints', 'Choose an endpoint');
+  await clickButtons(page, 'Use endpoint');
   await page.getByRole('radio', { name: 'Username' }).click();
   await fillField(page, 'Username', TEST_LOGIN.username);
   await page.getByRole('switch').scrollIntoViewIfNeeded();
-  await captureState(page, 'server-username', 'Password');
+  await captureState(page, 'connections/server-username', 'Password');
 
-  await pressButton(page, 'Save and connect');
-  await captureState(page, 'prompt-password', 'Log in as');
+  await clickButtons(page, 'Save and connect');
+  await captureState(page, 'connections/prompt-password', 'Log in as');
   await fillField(page, 'Password', TEST_LOGIN.password);
-  await pressButton(page, 'Log in');
-  await captureState(page, 'prompt-trust', 'Trust this certificate?');
-  await pressButton(page, 'Trust');
-  await captureState(page, 'connected', 'Connected to a trusted server');
+  await clickButtons(page, 'Log in');
+  await captureState(page, 'connections/prompt-trust', 'Trust this certificate?');
+  await clickButtons(page, 'Trust');
+  await captureState(page, 'connections/connected', 'Connected to a trusted server');
 
   await preview.unplugNetwork();
-  await captureState(page, 'no-interface', 'No network interface');
+  await captureState(page, 'connections/no-interface', 'No network interface');
   await preview.setInterfaces([{ ...FAKE_ETHERNET_INTERFACE, addresses: [] }]);
-  await captureState(page, 'no-address', 'The adapter has no address');
+  await captureState(page, 'connections/no-address', 'The adapter has no address');
 });
 
 test('imported server', async ({ page, preview, simulator }) => {
@@ -66,11 +60,11 @@ test('imported server', async ({ page, preview, simulator }) => {
     proxy.dropTraffic();
     await seedServer(preview, { endpointUrl: proxy.endpointUrl, requiresManualConnect: true });
     await page.goto('/server/server-1/browser');
-    await captureState(page, 'placeholder-imported', 'This server was imported');
-    await pressButton(page, 'Connect');
-    await captureState(page, 'placeholder-connecting', 'Connecting');
+    await captureState(page, 'connections/placeholder-imported', 'This server was imported');
+    await clickButtons(page, 'Connect');
+    await captureState(page, 'connections/placeholder-connecting', 'Connecting');
     await page.goto('/table/table-1');
-    await captureState(page, 'banner-timeout', 'The server stopped answering');
+    await captureState(page, 'connections/banner-timeout', 'The server stopped answering');
   } finally {
     await proxy.stop();
   }
@@ -89,16 +83,16 @@ test('changed certificate', async ({ page, preview, simulator: { endpointUrl } }
   ];
   await seedServer(preview, { endpointUrl, ...ENCRYPTED, ...USERNAME_LOGIN }, { trustedServers });
   await page.goto('/server/server-1/browser');
-  await captureState(page, 'placeholder-rejected', 'Server certificate changed');
-  await pressButton(page, 'Connection details');
-  await captureState(page, 'rejected', 'Presented now');
+  await captureState(page, 'connections/placeholder-rejected', 'Server certificate changed');
+  await clickButtons(page, 'Connection details');
+  await captureState(page, 'connections/rejected', 'Presented now');
 
-  await pressButton(page, 'Open Trusted Servers');
-  await captureState(page, 'trusted-servers', 'MQTT broker');
-  await pressButton(page, /^Filler PLC, /);
-  await captureState(page, 'trusted-server', 'Delete trust entry');
-  await pressButton(page, 'Delete trust entry');
-  await captureState(page, 'trusted-server-delete', 'Stop trusting');
+  await clickButtons(page, 'Open Trusted Servers');
+  await captureState(page, 'connections/trusted-servers', 'MQTT broker');
+  await clickButtons(page, /^Filler PLC, /);
+  await captureState(page, 'connections/trusted-server', 'Delete trust entry');
+  await clickButtons(page, 'Delete trust entry');
+  await captureState(page, 'connections/trusted-server-delete', 'Stop trusting');
 });
 
 test('refusals', async ({ page, preview }) => {
@@ -110,27 +104,27 @@ test('refusals', async ({ page, preview }) => {
   try {
     await seedServer(preview, { endpointUrl: simulator.endpointUrl, ...ENCRYPTED });
     await page.goto(CONNECTION_URL);
-    await captureState(page, 'disconnected', 'Not connected');
-    await pressButton(page, 'Connect');
-    await captureState(page, 'prompt-trust-warnings', 'Expired on');
-    await pressButton(page, 'Trust');
-    await captureState(page, 'client-untrusted', 'does not trust this app yet');
+    await captureState(page, 'connections/disconnected', 'Not connected');
+    await clickButtons(page, 'Connect');
+    await captureState(page, 'connections/prompt-trust-warnings', 'Expired on');
+    await clickButtons(page, 'Trust');
+    await captureState(page, 'connections/client-untrusted', 'does not trust this app yet');
 
-    await pressButton(page, 'Edit Filler PLC');
-    await pressButton(page, 'Get endpoints');
+    await clickButtons(page, 'Edit Filler PLC');
+    await clickButtons(page, 'Get endpoints');
     await page.getByRole('radio', { name: /^None/ }).click();
-    await captureState(page, 'server-endpoints-deprecated', 'deprecated');
-    await pressButton(page, 'Use endpoint');
-    await captureState(page, 'server-none', 'Neither encrypted nor verified');
-    await pressButton(page, 'Save');
-    await captureState(page, 'connected-none', 'Connected without security');
+    await captureState(page, 'connections/server-endpoints-deprecated', 'deprecated');
+    await clickButtons(page, 'Use endpoint');
+    await captureState(page, 'connections/server-none', 'Neither encrypted nor verified');
+    await clickButtons(page, 'Save');
+    await captureState(page, 'connections/connected-none', 'Connected without security');
   } finally {
     await simulator.stop();
   }
-  await captureState(page, 'port-refused', 'refused the connection');
-  await pressButton(page, 'Edit server');
-  await pressButton(page, 'Get endpoints');
-  await captureState(page, 'server-endpoints-failure', 'refused the connection');
+  await captureState(page, 'connections/port-refused', 'refused the connection');
+  await clickButtons(page, 'Edit server');
+  await clickButtons(page, 'Get endpoints');
+  await captureState(page, 'connections/server-endpoints-failure', 'refused the connection');
 });
 
 test('unencrypted password and wrong clock', async ({ page, preview }) => {
@@ -146,11 +140,11 @@ test('unencrypted password and wrong clock', async ({ page, preview }) => {
   try {
     await seedServer(preview, { endpointUrl: server.endpointUrl, ...USERNAME_LOGIN });
     await page.goto(CONNECTION_URL);
-    await pressButton(page, 'Connect');
-    await pressButton(page, 'Trust');
-    await captureState(page, 'prompt-unencrypted-password', 'Send unencrypted');
-    await pressButton(page, 'Send unencrypted');
-    await captureState(page, 'wrong-clock', "The PLC's clock is wrong");
+    await clickButtons(page, 'Connect');
+    await clickButtons(page, 'Trust');
+    await captureState(page, 'connections/prompt-unencrypted-password', 'Send unencrypted');
+    await clickButtons(page, 'Send unencrypted');
+    await captureState(page, 'connections/wrong-clock', "The PLC's clock is wrong");
   } finally {
     await server.stop();
   }
@@ -164,41 +158,41 @@ test('wrong login', async ({ page, preview, simulator: { endpointUrl } }) => {
     { securityMode: 'development' },
   );
   await page.goto(CONNECTION_URL);
-  await pressButton(page, 'Connect');
-  await captureState(page, 'wrong-password', 'Wrong username or password');
+  await clickButtons(page, 'Connect');
+  await captureState(page, 'connections/wrong-password', 'Wrong username or password');
 
-  await pressButton(page, 'Edit server');
+  await clickButtons(page, 'Edit server');
   await page.getByRole('radio', { name: 'Certificate' }).click();
-  await pressButton(page, /^Import user certificate/);
+  await clickButtons(page, /^Import user certificate/);
   await chooseFixture(page, 'user.crt');
   await chooseFixture(page, 'client.key');
-  await captureState(page, 'import-key-mismatch', 'does not belong');
+  await captureState(page, 'connections/import-key-mismatch', 'does not belong');
   await chooseFixture(page, 'user.key');
-  await pressButton(page, 'Import');
+  await clickButtons(page, 'Import');
   await page.getByRole('switch').scrollIntoViewIfNeeded();
-  await captureState(page, 'server-user-certificate', 'Valid until');
+  await captureState(page, 'connections/server-user-certificate', 'Valid until');
 });
 
 test('client certificate', async ({ page }) => {
   await page.goto('/settings');
-  await pressButton(page, /^Trusted Servers/);
-  await captureState(page, 'trusted-servers-empty', 'No trusted servers');
-  await pressButton(page, 'Go back');
-  await pressButton(page, /^Client certificate/);
-  await captureState(page, 'certificate-empty', 'No client certificate yet');
-  await pressButton(page, 'Generate certificate');
-  await captureState(page, 'certificate', 'CN=PanelProbe');
-  await pressButton(page, /^Regenerate/);
-  await captureState(page, 'certificate-regenerate', 'Replace certificate');
-  await pressButton(page, 'Cancel');
+  await clickButtons(page, /^Trusted Servers/);
+  await captureState(page, 'connections/trusted-servers-empty', 'No trusted servers');
+  await clickButtons(page, 'Go back');
+  await clickButtons(page, /^Client certificate/);
+  await captureState(page, 'connections/certificate-empty', 'No client certificate yet');
+  await clickButtons(page, 'Generate certificate');
+  await captureState(page, 'connections/certificate', 'CN=PanelProbe');
+  await clickButtons(page, /^Regenerate/);
+  await captureState(page, 'connections/certificate-regenerate', 'Replace certificate');
+  await clickButtons(page, 'Cancel');
 
-  await pressButton(page, /^Import from file/);
-  await captureState(page, 'import', 'Choose file');
+  await clickButtons(page, /^Import from file/);
+  await captureState(page, 'connections/import', 'Choose file');
   await chooseFixture(page, 'client.p12');
   await fillField(page, 'Passphrase', 'line-2');
-  await pressButton(page, 'Unlock');
-  await captureState(page, 'import-wrong-passphrase', 'The passphrase is wrong');
+  await clickButtons(page, 'Unlock');
+  await captureState(page, 'connections/import-wrong-passphrase', 'The passphrase is wrong');
   await fillField(page, 'Passphrase', FIXTURE_PASSPHRASE);
-  await pressButton(page, 'Unlock');
-  await captureState(page, 'import-complete', 'CN=Plant CA');
+  await clickButtons(page, 'Unlock');
+  await captureState(page, 'connections/import-complete', 'CN=Plant CA');
 });

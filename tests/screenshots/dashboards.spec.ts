@@ -1,7 +1,8 @@
 import { captureScreenshots } from '../e2e/support/captureScreenshots';
-import { clickButton, generateDashboard, startDrag, test } from '../e2e/support/dashboards';
+import { generateDashboard, startDrag, test } from '../e2e/support/dashboards';
 import { expect } from '../e2e/support/fixtures';
-import { seedWorkspace } from '../e2e/support/pubSub';
+import { clickButtons } from '../e2e/support/pageActions';
+import { seedWorkspace } from '../e2e/support/seedRecords';
 import { DASHBOARD_URL } from '../support/dashboardFixtures';
 import {
   createPasteurizerWorkspace,
@@ -23,14 +24,14 @@ test('empty states', async ({ page, preview }) => {
   await page.goto('/dashboards');
   await expect(page.getByText('Create your first dashboard')).toBeVisible();
   await captureScreenshots(page, 'dashboards/list-empty');
-  await clickButton(page, 'Add dashboard');
+  await clickButtons(page, 'Add dashboard');
   await page.getByLabel('Name').fill('Pasteurizer');
-  await clickButton(page, 'Create');
+  await clickButtons(page, 'Create');
   await captureScreenshots(page, 'dashboards/empty');
-  await clickButton(page, 'Add widget');
-  await clickButton(page, 'Save');
+  await clickButtons(page, 'Add widget');
+  await clickButtons(page, 'Save');
   await captureScreenshots(page, 'dashboards/widget-sheet-error');
-  await clickButton(page, /^Data:/);
+  await clickButtons(page, /^Data:/);
   await captureScreenshots(page, 'dashboards/data-picker-empty');
 });
 
@@ -45,10 +46,10 @@ test('Pub/Sub dashboard', async ({ page, preview, publisher }) => {
   }
   await page.getByTestId('widget-Alarm log').click();
   await captureScreenshots(page, 'dashboards/alarm-log');
-  await clickButton(page, 'Close');
+  await clickButtons(page, 'Close');
   await captureScreenshots(page, 'dashboards/live', WIDE_VIEWPORTS);
   await captureScreenshots(page, 'dashboards/live');
-  await clickButton(page, 'Back');
+  await clickButtons(page, 'Back');
   await captureScreenshots(page, 'dashboards/list');
   await page.getByText('Pasteurizer').click();
   await preview.unplugNetwork();
@@ -61,9 +62,9 @@ test('dashboard built from fields', async ({ page, preview, publisher }) => {
   publisher.getValues = getPasteurizerValues;
   await page.goto('/source/source-1');
   await expect(page.getByText('72.0')).toBeVisible();
-  await clickButton(page, 'New dashboard');
-  await clickButton(page, 'Select all');
-  await clickButton(page, 'Build dashboard');
+  await clickButtons(page, 'New dashboard');
+  await clickButtons(page, 'Select all');
+  await clickButtons(page, 'Build dashboard');
   await captureScreenshots(page, 'dashboards/built-from-fields');
 });
 
@@ -71,27 +72,27 @@ test('edit mode', async ({ page, preview, publisher, simulator }) => {
   await seedWorkspace(preview, createPasteurizerWorkspace(publisher.port, simulator.endpointUrl));
   publisher.getValues = getPasteurizerValues;
   await page.goto(DASHBOARD_URL);
-  await clickButton(page, 'Edit dashboard');
+  await clickButtons(page, 'Edit dashboard');
   await captureScreenshots(page, 'dashboards/edit');
   await startDrag(page.getByTestId('move-Temp'), 140, 40);
   await captureScreenshots(page, 'dashboards/edit-drag', [PHONE]);
   await page.mouse.up();
-  await clickButton(page, 'Menu for Heating zone');
+  await clickButtons(page, 'Menu for Heating zone');
   await captureScreenshots(page, 'dashboards/frame-menu', [PHONE]);
-  await clickButton(page, 'Close');
-  await clickButton(page, 'Select Temp');
+  await clickButtons(page, 'Close');
+  await clickButtons(page, 'Select Temp');
   await captureScreenshots(page, 'dashboards/edit-selected');
-  await clickButton(page, 'Edit widget');
+  await clickButtons(page, 'Edit widget');
   await captureScreenshots(page, 'dashboards/widget-sheet');
-  await clickButton(page, /^Data:/);
+  await clickButtons(page, /^Data:/);
   await captureScreenshots(page, 'dashboards/data-picker', [PHONE]);
   await page.getByRole('radio', { name: 'Line publisher' }).click();
   await captureScreenshots(page, 'dashboards/field-picker');
-  await clickButton(page, /^Level/);
-  await clickButton(page, /^Data:/);
+  await clickButtons(page, /^Level/);
+  await clickButtons(page, /^Data:/);
   await page.getByRole('radio', { name: 'Filler PLC' }).click();
   for (const name of ['Trust', 'Expand Line1', 'Expand Capper', 'Choose LastInspection']) {
-    await clickButton(page, name);
+    await clickButtons(page, name);
   }
   await expect(page.getByText('Choose an element')).toBeVisible();
   await captureScreenshots(page, 'dashboards/element-picker');
@@ -109,7 +110,7 @@ test('widget states', async ({ page, preview, publisher, simulator }) => {
     createPasteurizerWorkspace(publisher.port, simulator.endpointUrl, frames),
   );
   await page.goto(DASHBOARD_URL);
-  await clickButton(page, 'Trust');
+  await clickButtons(page, 'Trust');
   await expect(page.getByText('BadSensorFailure').first()).toBeVisible();
   await captureScreenshots(page, 'dashboards/widget-states', TALL_VIEWPORTS);
 });
@@ -118,13 +119,13 @@ test('generated dashboards', async ({ page, preview, publisher, simulator }) => 
   await seedWorkspace(preview, createPasteurizerWorkspace(publisher.port, simulator.endpointUrl));
   await simulator.setPackMlState('Suspended');
   await page.goto('/server/server-1/browser');
-  await clickButton(page, 'Trust');
-  await clickButton(page, 'Expand Line1');
+  await clickButtons(page, 'Trust');
+  await clickButtons(page, 'Expand Line1');
   await generateDashboard(page, 'Palletizer');
   await expect(page.getByText('AUTOMATIC')).toBeVisible();
   await captureScreenshots(page, 'dashboards/robotics', WIDE_VIEWPORTS);
   await captureScreenshots(page, 'dashboards/robotics');
-  await clickButton(page, 'Back');
+  await clickButtons(page, 'Back');
   await generateDashboard(page, 'Filler');
   await expect(page.getByText('Suspended')).toBeVisible();
   await captureScreenshots(page, 'dashboards/packml-suspended');

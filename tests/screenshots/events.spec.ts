@@ -1,33 +1,34 @@
 import { StatusCodes } from '@/opcua/generated/StatusCodes';
 
+import { captureState } from '../e2e/support/captureScreenshots';
 import { expect } from '../e2e/support/fixtures';
+import { clickButtons } from '../e2e/support/pageActions';
 import { replaceResultStatus, test } from '../e2e/support/proxiedServer';
-import { seedWorkspace } from '../e2e/support/pubSub';
-import { clickButtons } from '../e2e/support/tags';
+import { seedWorkspace } from '../e2e/support/seedRecords';
 import { createTestServer } from '../support/workspaceFixtures';
 
-test('no server', async ({ page, preview, captureState }) => {
+test('no server', async ({ page, preview }) => {
   await seedWorkspace(preview, {});
   await page.goto('/events');
-  await captureState('events/no-server', 'See alarms as they happen');
+  await captureState(page, 'events/no-server', 'See alarms as they happen');
 });
 
-test('no events', async ({ page, faultProxy, openServerScreen, captureState }) => {
+test('no events', async ({ page, faultProxy, openServerScreen }) => {
   const stall = faultProxy.stallResponses(({ name }) => name === 'CreateSubscription');
   await openServerScreen('/events');
   const resumeResponses = await stall;
-  await captureState('events/loading', 'Not receiving events');
+  await captureState(page, 'events/loading', 'Not receiving events');
   resumeResponses();
-  await captureState('events/empty', 'No alarms or events');
+  await captureState(page, 'events/empty', 'No alarms or events');
 
   replaceResultStatus(faultProxy, 'CreateMonitoredItems', StatusCodes.BadTooManyMonitoredItems);
   await page.reload();
-  await captureState('events/subscription-failed', 'Subscription failed');
+  await captureState(page, 'events/subscription-failed', 'Subscription failed');
   replaceResultStatus(faultProxy, 'CreateMonitoredItems', StatusCodes.BadFilterNotAllowed);
-  await captureState('events/unsupported', 'Events not available');
+  await captureState(page, 'events/unsupported', 'Events not available');
 });
 
-test('alarms', async ({ page, preview, simulator, faultProxy, openServerScreen, captureState }) => {
+test('alarms', async ({ page, preview, simulator, faultProxy, openServerScreen }) => {
   await simulator.raiseAlarm('guardDoorOpen');
   await simulator.clearAlarm('guardDoorOpen');
   await simulator.raiseAlarm('motorTemperatureHigh');
@@ -36,37 +37,37 @@ test('alarms', async ({ page, preview, simulator, faultProxy, openServerScreen, 
   await openServerScreen('/events');
   await clickButtons(page, 'Acknowledge Motor temperature high');
   await page.getByLabel('Comment').fill('Fan cleaned');
-  await captureState('events/acknowledge', 'Acknowledge alarm');
+  await captureState(page, 'events/acknowledge', 'Acknowledge alarm');
   await clickButtons(page, 'Acknowledge', 'Acknowledge Guard door open', 'Acknowledge');
   await clickButtons(page, 'Confirm Guard door open');
-  await captureState('events/confirm', 'Confirm alarm');
+  await captureState(page, 'events/confirm', 'Confirm alarm');
   await clickButtons(page, 'Confirm');
   await expect(page.getByText('Cleared · Confirmed')).toBeVisible();
   const message = 'Recipe changed to Still 500';
   await simulator.emitEvent({ sourceName: 'Recipe', message, severity: 100 });
   await expect(page.getByText('The server accepted')).toBeHidden();
-  await captureState('events/list', message);
+  await captureState(page, 'events/list', message);
 
   await clickButtons(page, /^Guard door open/);
-  await captureState('events/detail', 'Event type');
+  await captureState(page, 'events/detail', 'Event type');
   await clickButtons(page, 'Close', 'Acknowledge Cap hopper low');
   await simulator.raiseAlarm('capHopperLow');
-  await captureState('events/newer-event', 'This alarm has a newer event');
+  await captureState(page, 'events/newer-event', 'This alarm has a newer event');
   replaceResultStatus(faultProxy, 'Call', StatusCodes.BadUserAccessDenied);
   await clickButtons(page, 'Show the newer event', 'Acknowledge');
-  await captureState('events/refused', 'BadUserAccessDenied');
+  await captureState(page, 'events/refused', 'BadUserAccessDenied');
 
   await clickButtons(page, 'Done', 'Acknowledge Level above high limit');
   const stall = faultProxy.stallResponses(({ name }) => name === 'Call');
   await clickButtons(page, 'Acknowledge');
   await stall;
   await preview.unplugNetwork();
-  await captureState('events/outcome-unknown', 'Outcome unknown');
+  await captureState(page, 'events/outcome-unknown', 'Outcome unknown');
   await clickButtons(page, 'Done');
-  await captureState('events/stale', 'Not receiving events');
+  await captureState(page, 'events/stale', 'Not receiving events');
 });
 
-test('several servers', async ({ page, preview, simulator, faultProxy, captureState }) => {
+test('several servers', async ({ page, preview, simulator, faultProxy }) => {
   const { endpointUrl } = faultProxy;
   const eventNotifier = { nodeId: 'ns=3;i=1', browsePath: ['3:Rinser'], label: 'Rinser' };
   const servers = [
@@ -83,19 +84,19 @@ test('several servers', async ({ page, preview, simulator, faultProxy, captureSt
     message: 'Lubrication interval of the main bearing exceeded by more than 200 operating hours',
     severity: 1_000,
   });
-  await captureState('events/several-servers', 'Lubrication interval');
+  await captureState(page, 'events/several-servers', 'Lubrication interval');
 
   await clickButtons(page, 'Severity');
-  await captureState('events/severity-filter', 'Any severity');
+  await captureState(page, 'events/severity-filter', 'Any severity');
   await clickButtons(page, 'Close', 'Server');
-  await captureState('events/server-filter', 'All servers');
+  await captureState(page, 'events/server-filter', 'All servers');
   await page.getByRole('radio', { name: 'Filler PLC' }).click();
   await clickButtons(page, 'Unacked');
-  await captureState('events/no-match', 'No matching events');
+  await captureState(page, 'events/no-match', 'No matching events');
   await clickButtons(page, 'Event options');
-  await captureState('events/options', 'Event sources');
+  await captureState(page, 'events/options', 'Event sources');
   await clickButtons(page, /^Rinser PLC/);
-  await captureState('events/source', 'Choose an object…');
+  await captureState(page, 'events/source', 'Choose an object…');
   await clickButtons(page, 'Close', 'Event options', 'Clear past events');
-  await captureState('events/clear', 'Clear past events?');
+  await captureState(page, 'events/clear', 'Clear past events?');
 });

@@ -1,9 +1,9 @@
 import { StatusCodes } from '@/opcua/generated/StatusCodes';
 
 import { LineNodeIds } from '../../dev/simulator/model/nodeIds';
-import { fillField } from '../e2e/support/connections';
+import { captureState } from '../e2e/support/captureScreenshots';
+import { clickButtons, fillField } from '../e2e/support/pageActions';
 import { replaceResultStatus, test } from '../e2e/support/proxiedServer';
-import { clickButtons } from '../e2e/support/tags';
 import { getHistoryUrl } from '../support/lineUrls';
 
 const WIDE_VIEWPORTS = [
@@ -11,49 +11,49 @@ const WIDE_VIEWPORTS = [
   { width: 844, height: 390 },
 ];
 
-test('charts', async ({ page, preview, openServerScreen, captureState }) => {
+test('charts', async ({ page, preview, openServerScreen }) => {
   await openServerScreen('/server/server-1/history');
-  await captureState('history/no-variable', 'Look back in time');
+  await captureState(page, 'history/no-variable', 'Look back in time');
   await clickButtons(page, 'Choose variable', 'Expand Line1', 'Expand Filler', 'Choose TankLevel');
-  await captureState('history/analog', 'Mean');
+  await captureState(page, 'history/analog', 'Mean');
   await clickButtons(page, '8 h');
-  await captureState('history/wide', /2,88\d values/, WIDE_VIEWPORTS);
+  await captureState(page, 'history/wide', /2,88\d values/, WIDE_VIEWPORTS);
   await clickButtons(page, '7 d');
-  await captureState('history/truncated', 'Shown only up to');
+  await captureState(page, 'history/truncated', 'Shown only up to');
 
   await page.goto(getHistoryUrl(LineNodeIds.productTemperature));
   await clickButtons(page, '8 h');
-  await captureState('history/spikes-and-gaps', /2,88\d values/);
+  await captureState(page, 'history/spikes-and-gaps', /2,88\d values/);
   await page.goto(getHistoryUrl(LineNodeIds.pumpRunning));
-  await captureState('history/boolean', /36\d values/);
+  await captureState(page, 'history/boolean', /36\d values/);
   await preview.unplugNetwork();
-  await captureState('history/offline', 'No network interface');
+  await captureState(page, 'history/offline', 'No network interface');
 });
 
-test('ranges', async ({ page, faultProxy, openServerScreen, captureState }) => {
+test('ranges', async ({ page, faultProxy, openServerScreen }) => {
   const stall = faultProxy.stallResponses(({ name }) => name === 'HistoryRead');
   await openServerScreen(getHistoryUrl(LineNodeIds.tankLevel));
   const resumeResponses = await stall;
-  await captureState('history/reading', 'Reading history…');
+  await captureState(page, 'history/reading', 'Reading history…');
   resumeResponses();
 
   await clickButtons(page, 'Custom');
   await fillField(page, 'Start', '2024-03-01T06:00');
-  await captureState('history/range-too-long', 'Maximum 31 days');
+  await captureState(page, 'history/range-too-long', 'Maximum 31 days');
   await fillField(page, 'End', '2024-03-02T06:00');
   await clickButtons(page, 'Read history');
-  await captureState('history/empty', 'No history stored for this range');
+  await captureState(page, 'history/empty', 'No history stored for this range');
 });
 
-test('failures', async ({ page, faultProxy, openServerScreen, captureState }) => {
+test('failures', async ({ page, faultProxy, openServerScreen }) => {
   await openServerScreen(getHistoryUrl(LineNodeIds.speedSetpoint));
-  await captureState('history/unsupported', 'History not available on this server');
+  await captureState(page, 'history/unsupported', 'History not available on this server');
   replaceResultStatus(faultProxy, 'HistoryRead', StatusCodes.BadUserAccessDenied);
   await clickButtons(page, '8 h');
-  await captureState('history/denied', 'No access to this history');
+  await captureState(page, 'history/denied', 'No access to this history');
   replaceResultStatus(faultProxy, 'HistoryRead', StatusCodes.BadInternalError);
   await clickButtons(page, '1 h');
-  await captureState('history/failed', 'History was not read');
+  await captureState(page, 'history/failed', 'History was not read');
   await page.goto(getHistoryUrl('ns=3;s=Removed'));
-  await captureState('history/node-not-found', 'The node was not opened');
+  await captureState(page, 'history/node-not-found', 'The node was not opened');
 });

@@ -5,9 +5,10 @@ import { encodeUadpData } from '../../dev/simulator/pubsub/encodeUadp';
 import { startBroker } from '../../dev/simulator/pubsub/startBroker';
 import { startPublishers } from '../../dev/simulator/pubsub/startPublishers';
 import { createTestCredentials } from '../../dev/simulator/testCredentials';
-import { captureScreenshots } from '../e2e/support/captureScreenshots';
+import { captureState } from '../e2e/support/captureScreenshots';
 import { expect, test } from '../e2e/support/fixtures';
-import { seedWorkspace } from '../e2e/support/pubSub';
+import { clickButtons } from '../e2e/support/pageActions';
+import { seedWorkspace } from '../e2e/support/seedRecords';
 import {
   createFieldRecord,
   createMqttSource,
@@ -20,15 +21,6 @@ import { findFreeUdpPort, sendLoopbackDatagram } from '../support/socketFixtures
 
 const LONG_NAME = 'Flash pasteurizer regeneration section outlet, hall 2 north';
 
-function pressButton(page, name) {
-  return page.getByRole('button', { name, exact: true }).last().click();
-}
-
-async function captureState(page, name, expectedText) {
-  await expect(page.getByText(expectedText).filter({ visible: true }).first()).toBeVisible();
-  await captureScreenshots(page, `sources/${name}`);
-}
-
 async function openUdpSource(page, preview, fields = []) {
   const port = await findFreeUdpPort();
   await seedWorkspace(preview, { sources: [createUdpSource({ port })], fields });
@@ -40,21 +32,21 @@ async function openUdpSource(page, preview, fields = []) {
 test('source forms', async ({ page, preview }) => {
   await seedWorkspace(preview, {});
   await page.goto('/sources');
-  await captureState(page, 'list-empty', 'Listen to a publisher');
+  await captureState(page, 'sources/list-empty', 'Listen to a publisher');
 
-  await pressButton(page, 'Add source');
+  await clickButtons(page, 'Add source');
   await page.getByRole('textbox', { name: 'Multicast address' }).fill('239.0.0.1');
-  await pressButton(page, 'Save and start');
-  await captureState(page, 'form-udp-errors', 'Enter a name');
+  await clickButtons(page, 'Save and start');
+  await captureState(page, 'sources/form-udp-errors', 'Enter a name');
 
   await page.getByRole('radio', { name: 'MQTT' }).click();
   await page.getByRole('switch', { name: 'TLS' }).click();
   await page.getByRole('textbox', { name: 'Username' }).fill('maintenance');
-  await captureState(page, 'form-mqtt', 'Certificate check');
+  await captureState(page, 'sources/form-mqtt', 'Certificate check');
 
   await page.getByRole('switch', { name: 'Signed or encrypted' }).click();
   await page.getByLabel('Key nonce').fill('c02ff98d');
-  await captureState(page, 'form-keys', 'Signing key');
+  await captureState(page, 'sources/form-keys', 'Signing key');
 });
 
 test('receiving sources', async ({ page, preview }) => {
@@ -73,59 +65,59 @@ test('receiving sources', async ({ page, preview }) => {
     ],
   });
   await page.goto('/sources');
-  await captureState(page, 'list', '1 alarm');
+  await captureState(page, 'sources/list', '1 alarm');
 
-  await pressButton(page, 'Menu for Pasteurizer');
-  await captureState(page, 'menu', 'Add RawData layout');
-  await pressButton(page, 'Delete');
-  await captureState(page, 'delete', 'Delete Pasteurizer?');
-  await pressButton(page, 'Cancel');
+  await clickButtons(page, 'Menu for Pasteurizer');
+  await captureState(page, 'sources/menu', 'Add RawData layout');
+  await clickButtons(page, 'Delete');
+  await captureState(page, 'sources/delete', 'Delete Pasteurizer?');
+  await clickButtons(page, 'Cancel');
 
-  await pressButton(page, /^Pasteurizer/);
-  await captureState(page, 'detail', 'Flow');
+  await clickButtons(page, /^Pasteurizer/);
+  await captureState(page, 'sources/detail', 'Flow');
 
-  await pressButton(page, /^Temp/);
-  await captureState(page, 'field-sheet', 'Field settings');
-  await pressButton(page, 'Cancel');
+  await clickButtons(page, /^Temp/);
+  await captureState(page, 'sources/field-sheet', 'Field settings');
+  await clickButtons(page, 'Cancel');
 
-  await pressButton(page, 'New dashboard');
+  await clickButtons(page, 'New dashboard');
   await page.getByRole('checkbox', { name: /Temp/ }).click();
-  await captureState(page, 'selection', '1 field selected');
-  await pressButton(page, 'Cancel');
+  await captureState(page, 'sources/selection', '1 field selected');
+  await clickButtons(page, 'Cancel');
 
   await preview.unplugNetwork();
-  await captureState(page, 'offline', 'resumes by itself');
+  await captureState(page, 'sources/offline', 'resumes by itself');
   await publishers.stop();
 });
 
 test('sources without fields', async ({ page, preview }) => {
   const sendDatagram = await openUdpSource(page, preview);
-  await captureState(page, 'waiting', 'No fields yet');
+  await captureState(page, 'sources/waiting', 'No fields yet');
 
   await sendDatagram(findRecording('signed-aes128-ctr').messages[0]);
-  await captureState(page, 'unreadable', '1 unreadable message');
+  await captureState(page, 'sources/unreadable', '1 unreadable message');
 
   await page.reload();
-  await pressButton(page, 'Stop receiving');
-  await captureState(page, 'stopped', 'This source is stopped');
+  await clickButtons(page, 'Stop receiving');
+  await captureState(page, 'sources/stopped', 'This source is stopped');
 });
 
 test('RawData layout', async ({ page, preview }) => {
   const sendDatagram = await openUdpSource(page, preview);
   await sendDatagram(findRecording('raw-data-fixed-layout').messages[0]);
-  await captureState(page, 'layout-needed', 'Layout needed');
+  await captureState(page, 'sources/layout-needed', 'Layout needed');
 
-  await pressButton(page, 'Enter layout');
+  await clickButtons(page, 'Enter layout');
   for (const name of ['Temp', LONG_NAME]) {
-    await pressButton(page, 'Add field');
+    await clickButtons(page, 'Add field');
     await page.getByRole('textbox', { name: 'Name' }).fill(name);
-    await pressButton(page, 'Add');
+    await clickButtons(page, 'Add');
     await expect(page.getByRole('textbox', { name: 'Name' })).toBeHidden();
   }
-  await captureState(page, 'layout', 'Reorder');
+  await captureState(page, 'sources/layout', 'Reorder');
 
-  await pressButton(page, /1\. Temp/);
-  await captureState(page, 'layout-field', 'Remove field');
+  await clickButtons(page, /1\. Temp/);
+  await captureState(page, 'sources/layout-field', 'Remove field');
 });
 
 test('unusual fields', async ({ page, preview }) => {
@@ -140,10 +132,10 @@ test('unusual fields', async ({ page, preview }) => {
   ];
   await sendDatagram(encodeUadpData({ dataSetWriterId: 1, values }));
   await sendDatagram(encodeDoubles([7], { dataSetWriterId: 2, majorVersion: 2 }));
-  await captureState(page, 'stale-bad-missing', /Stale \d+ s/);
+  await captureState(page, 'sources/stale-bad-missing', /Stale \d+ s/);
 
   await sendDatagram(encodeDoubles(Array(5_000).fill(1.5), { dataSetWriterId: 0 }));
-  await captureState(page, 'field-limit', 'Limit of 5,000 fields reached');
+  await captureState(page, 'sources/field-limit', 'Limit of 5,000 fields reached');
 });
 
 test('changed broker certificate', async ({ page, preview }) => {
@@ -161,6 +153,6 @@ test('changed broker certificate', async ({ page, preview }) => {
   await seedWorkspace(preview, { sources: [source] }, { trustedServers: [trustedServer] });
 
   await page.goto('/source/source-1');
-  await captureState(page, 'rejected', 'Presented now');
+  await captureState(page, 'sources/rejected', 'Presented now');
   await broker.stop();
 });

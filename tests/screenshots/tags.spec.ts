@@ -3,16 +3,16 @@ import { StatusCodes } from '@/opcua/generated/StatusCodes';
 import { getArrayNodeId, LineNodeIds, TestNodeIds } from '../../dev/simulator/model/nodeIds';
 import { captureScreenshots } from '../e2e/support/captureScreenshots';
 import { expect, test } from '../e2e/support/fixtures';
-import { seedWorkspace } from '../e2e/support/pubSub';
-import { clickButtons, getTagRow, swipeTagRow } from '../e2e/support/tags';
+import { clickButtons } from '../e2e/support/pageActions';
+import { replaceServiceResult } from '../e2e/support/proxiedServer';
+import { seedWorkspace } from '../e2e/support/seedRecords';
+import { getTagRow, swipeTagRow } from '../e2e/support/tags';
 import { FaultProxy } from '../support/FaultProxy';
 import { createLineTag, createTableWorkspace } from '../support/tagFixtures';
 import { createTestTag } from '../support/workspaceFixtures';
 
 test.use({ simulatorOptions: { hasCompanionMachines: true, testNodes: ['builtInTypes'] } });
 
-/** After the message headers, the encoding id, the timestamp and the request handle. */
-const SERVICE_RESULT_OFFSET = 24 + 4 + 8 + 4;
 const TABLET_VIEWPORT = { width: 1024, height: 768 };
 
 const PROCESS_TAGS = [
@@ -67,17 +67,6 @@ async function openScreen({ page, preview }, url, tags = [], options = {}) {
   await clickButtons(page, 'Trust');
 }
 
-/** Replaces the ServiceResult of each response of `serviceName`. */
-function refuseRequests(serviceName: string, statusCode: number) {
-  proxy.interceptFrame = ({ sender, name, bytes }, forward) => {
-    const frameBytes = Buffer.from(bytes);
-    if (sender === 'server' && name === serviceName) {
-      frameBytes.writeUInt32LE(statusCode, SERVICE_RESULT_OFFSET);
-    }
-    forward(frameBytes);
-  };
-}
-
 test('node browser', async ({ page, preview }) => {
   const stalledBrowse = proxy.stallResponses(({ name }) => name === 'Browse');
   await openScreen({ page, preview }, '/server/server-1/browser');
@@ -116,7 +105,7 @@ test('node browser', async ({ page, preview }) => {
 });
 
 test('browse failures', async ({ page, preview }) => {
-  refuseRequests('Browse', StatusCodes.BadUserAccessDenied);
+  replaceServiceResult(proxy, 'Browse', StatusCodes.BadUserAccessDenied);
   await openScreen({ page, preview }, '/server/server-1/browser');
   await expect(page.getByText('The nodes could not be loaded')).toBeVisible();
   await captureScreenshots(page, 'browser/root-error');
@@ -124,7 +113,7 @@ test('browse failures', async ({ page, preview }) => {
   proxy.clearFaults();
   await clickButtons(page, 'Load again', 'Expand NetworkSet');
   await expect(page.getByText('Nothing to show here')).toBeVisible();
-  refuseRequests('Browse', StatusCodes.BadUserAccessDenied);
+  replaceServiceResult(proxy, 'Browse', StatusCodes.BadUserAccessDenied);
   await clickButtons(page, 'Expand Line1');
   await captureScreenshots(page, 'browser/branch-error');
 });
@@ -241,7 +230,7 @@ test('write outcomes', async ({ page, preview }) => {
 test('array rewrite', async ({ page, preview }) => {
   await openScreen({ page, preview }, '/table/table-1', WRITABLE_TAGS);
   await expect(getTagRow(page, 'Recipe')).toContainText('Good');
-  refuseRequests('Write', StatusCodes.BadWriteNotSupported);
+  replaceServiceResult(proxy, 'Write', StatusCodes.BadWriteNotSupported);
 
   await clickButtons(page, /^NozzleOffsets/);
   await page.getByLabel('Element index').fill('2');

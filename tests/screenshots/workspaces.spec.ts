@@ -1,10 +1,9 @@
-import type { Page } from '@playwright/test';
-
 import { createWorkspaceDocument } from '@/models/workspaces/createWorkspaceDocument';
 import { addCategory, addTable } from '@/models/workspaces/treeEdits';
 
 import { captureScreenshots } from '../e2e/support/captureScreenshots';
 import { expect, test } from '../e2e/support/fixtures';
+import { chooseFile, clickButtons } from '../e2e/support/pageActions';
 import {
   createStorageEntries,
   createTestServer,
@@ -32,34 +31,24 @@ function createWorkspaces() {
   return [document, createWorkspaceDocument('workspace-2', LONG_NAME)];
 }
 
-function clickButton(page: Page, name: string) {
-  return page.getByRole('button', { name, exact: true }).click();
-}
-
-async function importFile(page: Page, filePath: string) {
-  const fileChooser = page.waitForEvent('filechooser');
-  await clickButton(page, 'Import from file');
-  await (await fileChooser).setFiles(filePath);
-}
-
 test('first run', async ({ page }) => {
   await page.goto('/');
   await expect(page.getByText('Create your first workspace')).toBeVisible();
   await captureScreenshots(page, 'workspaces/empty');
 
-  await clickButton(page, 'New workspace');
+  await clickButtons(page, 'New workspace');
   await page.getByLabel('Name').fill(LONG_NAME);
   await captureScreenshots(page, 'workspaces/new');
-  await clickButton(page, 'Create');
+  await clickButtons(page, 'Create');
   await captureScreenshots(page, 'tree/empty');
 });
 
 test('import', async ({ page }) => {
   await page.goto('/');
-  await importFile(page, 'package.json');
+  await chooseFile(page, 'Import from file', 'package.json');
   await captureScreenshots(page, 'workspaces/import-refused');
-  await clickButton(page, 'Cancel');
-  await importFile(page, 'tests/fixtures/version-1/export.panelprobe.json');
+  await clickButtons(page, 'Cancel');
+  await chooseFile(page, 'Import from file', 'tests/fixtures/version-1/export.panelprobe.json');
   await expect(page.getByText(/^Imported/)).toBeVisible();
   await captureScreenshots(page, 'workspaces/imported');
 });
@@ -73,22 +62,22 @@ test('saved workspaces', async ({ page, preview }) => {
   await expect(page.getByText('A workspace cannot be opened')).toBeVisible();
   await captureScreenshots(page, 'workspaces/filled');
 
-  await clickButton(page, 'Menu for Line 1');
+  await clickButtons(page, 'Menu for Line 1');
   await captureScreenshots(page, 'workspaces/menu');
-  await clickButton(page, 'Close');
+  await clickButtons(page, 'Close');
   await page.getByRole('button', { name: /^Line 1/ }).click();
   await captureScreenshots(page, 'tree/filled');
 
-  await clickButton(page, 'Workspace: Line 1');
+  await clickButtons(page, 'Workspace: Line 1');
   await captureScreenshots(page, 'workspaces/switcher');
-  await clickButton(page, 'Close');
-  await clickButton(page, 'Menu for Filler PLC');
+  await clickButtons(page, 'Close');
+  await clickButtons(page, 'Menu for Filler PLC');
   await captureScreenshots(page, 'tree/server-menu');
-  await clickButton(page, 'Reorder');
+  await clickButtons(page, 'Reorder');
   await captureScreenshots(page, 'tree/reorder');
-  await clickButton(page, 'Close');
-  await clickButton(page, 'Menu for Process');
-  await clickButton(page, 'Delete');
+  await clickButtons(page, 'Close');
+  await clickButtons(page, 'Menu for Process');
+  await clickButtons(page, 'Delete');
   await captureScreenshots(page, 'tree/delete');
 
   await preview.unplugNetwork();
@@ -97,6 +86,6 @@ test('saved workspaces', async ({ page, preview }) => {
       throw new Error('injected storage failure');
     };
   });
-  await clickButton(page, 'Delete category');
+  await clickButtons(page, 'Delete category');
   await captureScreenshots(page, 'tree/offline-and-unsaved');
 });

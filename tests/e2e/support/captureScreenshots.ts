@@ -1,6 +1,6 @@
 import path from 'node:path';
 
-import type { Page } from '@playwright/test';
+import { expect, type Page, type ViewportSize } from '@playwright/test';
 
 const OUTPUT_DIRECTORY = path.resolve(__dirname, '../../../screenshots');
 const SMALL_VIEWPORT = { width: 320, height: 568 };
@@ -33,4 +33,15 @@ export async function captureScreenshots(
   }
   await page.setViewportSize(initialViewport);
   await page.waitForTimeout(LAYOUT_ANIMATION_MS);
+}
+
+/** Waits until `expectedText` is visible, then calls `captureScreenshots`. */
+export async function captureState(
+  page: Page,
+  name: string,
+  expectedText: string | RegExp,
+  viewports?: ViewportSize[],
+): Promise<void> {
+  await expect(page.getByText(expectedText).filter({ visible: true }).first()).toBeVisible();
+  await captureScreenshots(page, name, viewports);
 }

@@ -1,4 +1,5 @@
 import { test as baseTest } from './fixtures';
+import { clickButtons } from './pageActions';
 import { encodeDoubles } from '../../support/pubSubFixtures';
 import { findFreeUdpPort, sendLoopbackDatagram } from '../../support/socketFixtures';
 
@@ -17,11 +18,6 @@ export const test = baseTest.extend({
   },
 });
 
-/** Stacked sheets may repeat a name, and the last match is the topmost. */
-export function clickButton(page, name) {
-  return page.getByRole('button', { name, exact: true }).last().click();
-}
-
 /** Presses the centre of `locator` and moves by the offset, without releasing. */
 export async function startDrag(locator, offsetX, offsetY) {
   const { mouse } = locator.page();
@@ -33,7 +29,6 @@ export async function startDrag(locator, offsetX, offsetY) {
 
 /** Starts in the Node Browser with Line1 expanded. */
 export async function generateDashboard(page, machineName) {
-  await clickButton(page, `Details of ${machineName}`);
-  await clickButton(page, 'Generate dashboard');
+  await clickButtons(page, `Details of ${machineName}`, 'Generate dashboard');
   await page.waitForURL(/dashboard/);
 }

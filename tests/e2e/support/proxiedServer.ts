@@ -1,8 +1,9 @@
-import { captureScreenshots } from './captureScreenshots';
-import { seedServer } from './connections';
-import { test as baseTest, expect } from './fixtures';
+import { test as baseTest } from './fixtures';
+import { seedServer } from './seedRecords';
 import { FaultProxy } from '../../support/FaultProxy';
 
+/** After the message headers, the encoding id, the timestamp and the request handle. */
+const SERVICE_RESULT_OFFSET = 24 + 4 + 8 + 4;
 /** The offset of the first result's StatusCode in an unencrypted response without diagnostics. */
 const FIRST_RESULT_OFFSET = 56;
 
@@ -11,8 +12,6 @@ interface ProxiedServerFixtures {
   faultProxy: FaultProxy;
   /** Opens `url` with one server, whose address is `faultProxy`. */
   openServerScreen(url: string): Promise<void>;
-  /** Waits for `text`, then saves the screenshots with `name`. */
-  captureState(name: string, text: string | RegExp, viewports?): Promise<void>;
 }
 
 export const test = baseTest.extend<ProxiedServerFixtures>({
@@ -32,13 +31,31 @@ export const test = baseTest.extend<ProxiedServerFixtures>({
       );
       await page.goto(url);
     }),
-
-  captureState: ({ page }, provide) =>
-    provide(async (name, text, viewports) => {
-      await expect(page.getByText(text).first()).toBeVisible();
-      await captureScreenshots(page, name, viewports);
-    }),
 });
+
+function replaceStatus(
+  faultProxy: FaultProxy,
+  serviceName: string,
+  statusCode: number,
+  byteOffset: number,
+) {
+  faultProxy.interceptFrame = (frame, forward) => {
+    const bytes = Buffer.from(frame.bytes);
+    if (frame.sender === 'server' && frame.name === serviceName) {
+      bytes.writeUInt32LE(statusCode, byteOffset);
+    }
+    forward(bytes);
+  };
+}
+
+/** Replaces the ServiceResult in each response of the service with `serviceName`. */
+export function replaceServiceResult(
+  faultProxy: FaultProxy,
+  serviceName: string,
+  statusCode: number,
+) {
+  replaceStatus(faultProxy, serviceName, statusCode, SERVICE_RESULT_OFFSET);
+}
 
 /** Replaces the status of the first result in each response of the service with `serviceName`. */
 export function replaceResultStatus(
@@ -46,11 +63,5 @@ export function replaceResultStatus(
   serviceName: string,
   statusCode: number,
 ) {
-  faultProxy.interceptFrame = (frame, forward) => {
-    const bytes = Buffer.from(frame.bytes);
-    if (frame.sender === 'server' && frame.name === serviceName) {
-      bytes.writeUInt32LE(statusCode, FIRST_RESULT_OFFSET);
-    }
-    forward(bytes);
-  };
+  replaceStatus(faultProxy, serviceName, statusCode, FIRST_RESULT_OFFSET);
 }

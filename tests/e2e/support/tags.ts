@@ -1,10 +1,5 @@
 import type { Page } from '@playwright/test';
 
-/** Clicks the buttons in order. A string must equal the whole accessible name. */
-export async function clickButtons(page: Page, ...names: (string | RegExp)[]): Promise<void> {
-  for (const name of names) await page.getByRole('button', { name, exact: true }).click();
-}
-
 export function getTagRow(page: Page, label: string) {
   return page.getByTestId('tag-list').getByRole('button', { name: label });
 }

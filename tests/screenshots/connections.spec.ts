@@ -6,7 +6,7 @@ import { StatusCodes } from '@/opcua/generated/StatusCodes';
 import { FAKE_ETHERNET_INTERFACE } from '../../dev/fakes/FakeNetwork';
 import { TEST_LOGIN } from '../../dev/simulator/logins';
 import { captureState } from '../e2e/support/captureScreenshots';
-import { expect, test } from '../e2e/support/fixtures';
+import { test } from '../e2e/support/fixtures';
 import { chooseFile, clickButtons, fillField } from '../e2e/support/pageActions';
 import { seedServer } from '../e2e/support/seedRecords';
 import { FIXTURE_PASSPHRASE, getCertificateFixturePath } from '../support/certificateFixtures';

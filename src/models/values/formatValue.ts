@@ -1,4 +1,5 @@
 import { hex } from '@scure/base';
+import { format } from 'date-fns/format';
 import { lightFormat } from 'date-fns/lightFormat';
 
 import {
@@ -16,6 +17,7 @@ import type { EnumValue } from '@/opcua/dataTypes/dataTypeInfo';
 import { MIN_DATE_TIME_MS } from '@/opcua/encoding/dateTime';
 import { getStatusName, isBadStatus } from '@/opcua/statusCodes';
 
+import { findRepeatedTime } from './findRepeatedTime';
 import { formatFloat } from './formatFloat';
 
 export const NO_VALUE_TEXT = '—';
@@ -27,11 +29,17 @@ const MAX_SUMMARY_ELEMENT_COUNT = 8;
 
 type EnumValues = readonly EnumValue[] | null;
 
+/** Returns the offset of the device's time zone at `timeMs`, such as `+01:00`. */
+export function formatUtcOffset(timeMs: number): string {
+  return format(timeMs, 'xxx');
+}
+
 /** Uses the device's time zone and the form that `parseValue` accepts. */
 export function formatDateTimeValue(timeMs: number): string {
   if (timeMs <= MIN_DATE_TIME_MS) return NO_VALUE_TEXT;
   const hasMilliseconds = timeMs % 1_000 !== 0;
-  return lightFormat(timeMs, hasMilliseconds ? 'yyyy-MM-dd HH:mm:ss.SSS' : 'yyyy-MM-dd HH:mm:ss');
+  const pattern = hasMilliseconds ? 'yyyy-MM-dd HH:mm:ss.SSS' : 'yyyy-MM-dd HH:mm:ss';
+  return lightFormat(timeMs, pattern) + (findRepeatedTime(timeMs) ? formatUtcOffset(timeMs) : '');
 }
 
 function formatBytes(bytes: Uint8Array): string {

@@ -87,7 +87,9 @@ function getRangeWarning({ link }: WriteTarget, value: Variant): string | null {
   const { range } = link.details;
   const numericValue = getNumericValue(value);
   if (range === null || numericValue === null || range.low >= range.high) return null;
-  const isInRange = numericValue >= range.low && numericValue <= range.high;
+  // The Float 4.8 is 4.80000019, which must not count as above a limit of 4.8.
+  const roundLimit = value.builtInType === BuiltInType.Float ? Math.fround : Number;
+  const isInRange = numericValue >= roundLimit(range.low) && numericValue <= roundLimit(range.high);
   return isInRange ? null : `Outside the normal range of ${formatRange(range)}`;
 }
 

@@ -73,3 +73,12 @@ it('warns about a value outside EURange and still allows it', () => {
     rangeWarning: 'Outside the normal range of 0 to 100',
   });
 });
+
+it('counts a Float at the limit of EURange as inside it', () => {
+  const reading = createReading('Float', { value: 0 }, { range: { low: 0, high: 4.8 } });
+  const input = { valueText: '4.8', indexText: '', isEdited: true };
+
+  const evaluation = evaluateWriteInput(input, getWriteTarget(reading, SESSION), null, ',');
+
+  expect(evaluation.rangeWarning).toBeNull();
+});

@@ -130,6 +130,17 @@ describe('an element write', () => {
     expect(await writeTag({ ...request, rewritesArray: true })).toMatchObject({ kind: 'notSent' });
   });
 
+  it('does not write back a text that was not valid UTF-8', async () => {
+    const { nodeId } = server.addressSpace.addTag(
+      { parentId: LineNodeIds.filler, browseName: 'Products' },
+      { typeName: 'String', value: ['Gr\ufffdn', 'Rot'], isWritable: true },
+    );
+    const value = { builtInType: BuiltInType.String, value: 'Blau' };
+    request = { ...(await createRequest(nodeId, null, 1)), value, rewritesArray: true };
+
+    expect(await writeTag(request)).toMatchObject({ kind: 'notSent' });
+  });
+
   it('offers no rewrite when access is denied', async () => {
     server.refuseNextRequest('write', StatusCodes.BadUserAccessDenied);
 

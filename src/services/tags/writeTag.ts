@@ -2,6 +2,7 @@ import { UserError } from '@/lib/UserError';
 import { getErrorOutcome, getStatusOutcome, MAX_PREPARATION_MS } from '@/models/commandOutcome';
 import { describeRequestError } from '@/models/describeRequestError';
 import type { WriteOutcome, WriteRequest } from '@/models/tags/writeOutcome';
+import { formatValue } from '@/models/values/formatValue';
 import type { StatusCode, Variant } from '@/opcua/builtInTypes';
 import { StatusCodes } from '@/opcua/generated/StatusCodes';
 import type { WriteItem } from '@/opcua/serviceTypes';
@@ -16,6 +17,9 @@ const INDEX_RANGE_REFUSAL_CODES: readonly StatusCode[] = [
   StatusCodes.BadNotImplemented,
   StatusCodes.BadTypeMismatch,
 ];
+
+/** The decoder substitutes it for bytes that are not UTF-8, which then cannot be written back. */
+const REPLACEMENT_CHARACTER = '\ufffd';
 
 /** A download to the PLC can reassign NodeIds without ending the session. */
 async function isLinkCurrent({ link, namespaceUris, storedNode }: WriteRequest): Promise<boolean> {
@@ -39,7 +43,13 @@ async function createWriteItem(request: WriteRequest): Promise<WriteItem> {
   }
   const elements = [...current.value];
   elements.splice(elementIndex, 1, ...newElements);
-  return { nodeId, value: { ...value, value: elements } };
+  const array = { ...value, value: elements };
+  if (formatValue(array).includes(REPLACEMENT_CHARACTER)) {
+    throw new UserError(
+      'Another element holds text that is not UTF-8, which a rewrite would change.',
+    );
+  }
+  return { nodeId, value: array };
 }
 
 async function readWrittenValue({ link, elementIndex }: WriteRequest): Promise<Variant | null> {

@@ -15,6 +15,7 @@ import { createLineTag, LINE_NAMESPACE_URIS } from '../../../tests/support/tagFi
 
 const POLL_MS = 1_000;
 const SPEED_TAG = createLineTag(LineNodeIds.speedSetpoint);
+const CONFLICT_READING = { link: { state: 'conflict' }, dataValue: null };
 
 let server;
 let appState;
@@ -162,10 +163,25 @@ describe('with cyclic refresh', () => {
 
     await configurePoller({ session: await openFakeSession(server) });
 
-    expect(getState().readings.get(SPEED_TAG.id)).toMatchObject({
-      link: { state: 'conflict' },
-      dataValue: null,
-    });
+    expect(getState().readings.get(SPEED_TAG.id)).toMatchObject(CONFLICT_READING);
+  });
+
+  it('shows no value for a tag whose NodeId is reassigned during the session', async () => {
+    reassignSpeedSetpointId(server);
+
+    await jest.advanceTimersByTimeAsync(RELINK_INTERVAL_MS);
+
+    expect(getState().readings.get(SPEED_TAG.id)).toMatchObject(CONFLICT_READING);
+  });
+
+  it('spreads the verification of a large table over several polls', async () => {
+    await configurePoller({ tags: addBulkFolder(server, 250).map((id) => createLineTag(id)) });
+    server.requests.translateBrowsePaths.length = 0;
+
+    await jest.advanceTimersByTimeAsync(RELINK_INTERVAL_MS + 5 * POLL_MS);
+
+    const pathCounts = server.requests.translateBrowsePaths.map(({ length }) => length);
+    expect(pathCounts).toEqual([100, 100, 50]);
   });
 
   it('drops the value of a re-linked tag at once', () => {
@@ -201,6 +217,14 @@ describe('without cyclic refresh', () => {
 
     expect(getValue()).toBe(1200);
     expect(getState().isLive).toBe(false);
+  });
+
+  it('does not read a tag whose NodeId was reassigned since it was resolved', async () => {
+    reassignSpeedSetpointId(server);
+
+    await poller.readTags();
+
+    expect(getState().readings.get(SPEED_TAG.id)).toMatchObject(CONFLICT_READING);
   });
 
   it('does not read again after a reconnect', async () => {

@@ -5,12 +5,20 @@ import type { TrendUpdate } from '@/models/tags/tagReading';
 import type { AppStateProvider } from '@/platform/device';
 import { createTagValueStore, type TagValueState } from '@/stores/tagValueStore';
 
-import { type TagSource, updateLinks, updateValues } from './updateReadings';
+import {
+  type PolledTag,
+  removeOutdatedLinks,
+  type TagSource,
+  updateLinks,
+  updateValues,
+} from './updateReadings';
 
 /** Values stop being live when a poll has taken this long. */
 export const OVERDUE_TIMEOUT_MS = 2_000;
-/** A PLC may create its nodes after its server has started to accept sessions. */
+/** A PLC may create nodes, or reassign their NodeIds, during a session. */
 export const RELINK_INTERVAL_MS = 15_000;
+/** Keeps the verification of a large table from delaying any one poll. */
+const MAX_VERIFIED_TAGS_PER_POLL = 100;
 /** Leaves time for the UI and for other requests when a poll takes longer than `pollMs`. */
 const MIN_POLL_GAP_MS = 50;
 
@@ -38,6 +46,8 @@ export class TagPoller {
   private pollTimer: ReturnType<typeof setTimeout> | undefined;
   private overdueTimer: ReturnType<typeof setTimeout> | undefined;
   private readonly requestedTagIds = new Set<string>();
+  /** The tags whose links the next cyclic polls verify. */
+  private verificationQueue: PolledTag[] = [];
   private nextRelinkTimeMs = 0;
   private wasInterrupted = false;
 
@@ -97,6 +107,7 @@ export class TagPoller {
     clearTimeout(this.pollTimer);
     clearTimeout(this.overdueTimer);
     this.revision++;
+    this.verificationQueue = [];
     this.nextRelinkTimeMs = 0;
     this.wasInterrupted = true;
     this.store.setState({ isLive: false, errorMessage: null });
@@ -119,9 +130,9 @@ export class TagPoller {
     if (!options || !session || !this.isActive()) return;
 
     const startTimeMs = performance.now();
-    const retriesBrokenLinks = startTimeMs >= this.nextRelinkTimeMs;
+    const isRelinkDue = startTimeMs >= this.nextRelinkTimeMs;
     this.overdueTimer = setTimeout(() => this.markOverdue(), OVERDUE_TIMEOUT_MS);
-    const changes = await this.readChanges({ ...options, session }, retriesBrokenLinks).catch(
+    const changes = await this.readChanges({ ...options, session }, isRelinkDue).catch(
       (error: unknown) => ({ isLive: false, errorMessage: describeRequestError(error) }),
     );
     clearTimeout(this.overdueTimer);
@@ -129,7 +140,7 @@ export class TagPoller {
 
     // A queued poll may have been requested for the same tags after this one had read them.
     if (!this.queuedPoll) this.requestedTagIds.clear();
-    if (retriesBrokenLinks && changes.errorMessage === null) {
+    if (isRelinkDue && changes.errorMessage === null) {
       this.nextRelinkTimeMs = startTimeMs + RELINK_INTERVAL_MS;
     }
     this.wasInterrupted = !changes.isLive;
@@ -139,12 +150,16 @@ export class TagPoller {
 
   private async readChanges(
     options: TagPollerOptions & TagSource,
-    retriesBrokenLinks: boolean,
+    isRelinkDue: boolean,
   ): Promise<TagValueState> {
     const { isCyclic, tags } = options;
     const previous = this.store.getState();
-    const linkedReadings = await updateLinks(options, previous.readings, retriesBrokenLinks);
     const dueTags = isCyclic ? tags : tags.filter(({ id }) => this.requestedTagIds.has(id));
+    const verifiedReadings = await removeOutdatedLinks(
+      { ...options, tags: isCyclic ? this.dequeueTagsToVerify(tags, isRelinkDue) : dueTags },
+      previous.readings,
+    );
+    const linkedReadings = await updateLinks(options, verifiedReadings, isRelinkDue);
     const source = { ...options, tags: dueTags };
     return {
       readings: await updateValues(source, linkedReadings, this.getTrendUpdate(isCyclic)),
@@ -152,6 +167,11 @@ export class TagPoller {
       errorMessage: null,
       lastReadTimeMs: dueTags.length === tags.length ? Date.now() : previous.lastReadTimeMs,
     };
+  }
+
+  private dequeueTagsToVerify(tags: readonly PolledTag[], isRelinkDue: boolean): PolledTag[] {
+    if (isRelinkDue && this.verificationQueue.length === 0) this.verificationQueue = [...tags];
+    return this.verificationQueue.splice(0, MAX_VERIFIED_TAGS_PER_POLL);
   }
 
   private getTrendUpdate(isCyclic: boolean): TrendUpdate {

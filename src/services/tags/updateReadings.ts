@@ -10,6 +10,7 @@ import {
 import type { DataValue, NodeId } from '@/opcua/builtInTypes';
 import { StatusCodes } from '@/opcua/generated/StatusCodes';
 import { readValues } from '@/services/nodes/readAttributes';
+import { resolveStoredNodes } from '@/services/nodes/resolveStoredNodes';
 
 import { linkTags } from './linkTags';
 
@@ -28,6 +29,27 @@ type Readings = ReadonlyMap<string, TagReading>;
 
 function isLinkBroken({ link, dataValue }: TagReading): boolean {
   return link.state !== 'resolved' || dataValue?.statusCode === StatusCodes.BadNodeIdUnknown;
+}
+
+/**
+ * Returns `readings` without the resolved tags whose NodeId is no longer at their browse path. A
+ * download to the PLC can reassign NodeIds without ending the session.
+ */
+export async function removeOutdatedLinks(
+  { session, namespaceUris, tags }: TagSource,
+  readings: Readings,
+): Promise<Readings> {
+  const linkedTags = tags.filter(({ id }) => {
+    const link = readings.get(id)?.link;
+    return link?.state === 'resolved' && link.session === session;
+  });
+  if (linkedTags.length === 0) return readings;
+  const resolutions = await resolveStoredNodes(session, namespaceUris, linkedTags);
+  const nextReadings = new Map(readings);
+  linkedTags.forEach(({ id }, index) => {
+    if (resolutions[index]?.state !== 'resolved') nextReadings.delete(id);
+  });
+  return nextReadings;
 }
 
 /**

@@ -78,6 +78,14 @@ describe('the widget limit', () => {
     );
   });
 
+  it('refuses to restore a widget into a dashboard that has become full', () => {
+    const fullDocument = createDashboardWorkspace({ A: templates });
+
+    expect(() =>
+      restoreWidget(fullDocument, { ...fullDocument.widgets[0], id: 'deleted' }),
+    ).toThrow('A dashboard holds at most 100 widgets.');
+  });
+
   it('refuses another widget in a full dashboard', () => {
     const fullDocument = createDashboardWorkspace({ A: templates });
 

@@ -125,7 +125,9 @@ export function deleteWidget(document: WorkspaceDocument, id: string): Workspace
 
 /** Reverts `deleteWidget`, unless the widget's frame has been deleted since. */
 export function restoreWidget(document: WorkspaceDocument, widget: Widget): WorkspaceDocument {
-  if (!document.frames.some((frame) => frame.id === widget.frameId)) return document;
+  const frame = document.frames.find(({ id }) => id === widget.frameId);
+  if (!frame) return document;
+  checkWidgetCount(getDashboardWidgets(document, frame.dashboardId).length + 1);
   const layout = getFrameLayout([...getFrameWidgets(document, widget.frameId), widget]);
   return saveLayout(document, layout);
 }

@@ -60,6 +60,7 @@ it('keeps the scale of a sparkline upright when all values are below its minimum
 it.each([
   [{}, ''],
   [{ highAlarm: 80 }, '≤ 80'],
+  [{ highAlarm: 1013.25 }, '≤ 1013.25'],
   [{ lowAlarm: 0 }, '≥ 0'],
   [{ lowAlarm: -20, highAlarm: -5 }, '-20 to -5'],
 ])('formats the normal range of %j', (thresholds, expectedText) => {

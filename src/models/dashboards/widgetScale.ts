@@ -75,9 +75,9 @@ export function formatLimit(limit: number): string {
 
 /** Formats the values that raise no alarm, such as `≤ 80`. Empty without thresholds. */
 export function formatNormalRange({ lowAlarm, highAlarm }: Thresholds): string {
-  if (lowAlarm === undefined) return highAlarm === undefined ? '' : `≤ ${formatLimit(highAlarm)}`;
-  if (highAlarm === undefined) return `≥ ${formatLimit(lowAlarm)}`;
-  return `${formatLimit(lowAlarm)} to ${formatLimit(highAlarm)}`;
+  if (lowAlarm === undefined) return highAlarm === undefined ? '' : `≤ ${highAlarm}`;
+  if (highAlarm === undefined) return `≥ ${lowAlarm}`;
+  return `${lowAlarm} to ${highAlarm}`;
 }
 
 /** Returns the unit and scale that a server states. Many report an unset EURange as 0 to 0. */

@@ -161,6 +161,20 @@ describe('a PackML badge', () => {
     expect(getReading().valueName).toBe('Held');
   });
 
+  it('is stale while polls succeed but the name of a state is still being read', async () => {
+    const { getReading } = await monitorBadge();
+    server.setValue(STATE_ID_PROPERTY_ID, LineNodeIds.capper);
+
+    for (let pollIndex = 0; pollIndex < 2; pollIndex++) {
+      const releaseValueRead = server.holdNextRequest('read');
+      server.holdNextRequest('read');
+      releaseValueRead();
+      await jest.advanceTimersByTimeAsync(POLL_MS);
+    }
+
+    expect(getReading().isStale).toBe(true);
+  });
+
   it('uses the text when the Id is null', async () => {
     server.setValue(STATE_ID_PROPERTY_ID, 'i=0');
     server.setValue(STATE_TEXT_ID, { locale: null, text: 'SUSPENDED' });

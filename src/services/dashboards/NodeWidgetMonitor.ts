@@ -44,14 +44,15 @@ export class NodeWidgetMonitor {
   private options: MonitorOptions | null = null;
   /** On the `performance.now()` clock. `null` unless the readings are live. */
   private lastReceivedAtMs: number | null = null;
-  private lastTrendTimeMs: number | null = null;
+  /** The `lastReadTimeMs` of the latest poll whose samples are in `store`. */
+  private storedReadTimeMs: number | null = null;
 
   constructor(
     private readonly platform: Pick<Platform, 'appState' | 'device'>,
     private readonly store: NodeWidgetStore,
   ) {
     this.poller = new TagPoller(platform.appState);
-    this.poller.store.subscribe((state) => void this.handlePollerState(state));
+    this.poller.store.subscribe((state, previous) => void this.handlePollerState(state, previous));
   }
 
   configure(options: MonitorOptions): void {
@@ -75,17 +76,19 @@ export class NodeWidgetMonitor {
     const sessionUris = session?.info.namespaceUris ?? [];
     const namespaceUris = [...server.namespaceUris, ...sessionUris];
     const namespaceMap = createNamespaceMap(sessionUris, namespaceUris);
-    const machineTags = this.machineReaders
-      .listNodeIds()
-      .map((nodeId) => ({
-        id: nodeId,
-        ...createStoredNode({ nodeId, browsePath: null }, namespaceMap),
-      }));
+    const machineTags = this.machineReaders.listNodeIds().map((nodeId) => ({
+      id: nodeId,
+      ...createStoredNode({ nodeId, browsePath: null }, namespaceMap),
+    }));
     const tags = [...widgets.map(({ id, binding }) => ({ ...binding, id })), ...machineTags];
     this.poller.configure({ session, namespaceUris, tags, pollMs: server.pollMs, isCyclic: true });
   }
 
-  private async handlePollerState(state: TagValueState): Promise<void> {
+  private async handlePollerState(state: TagValueState, previous: TagValueState): Promise<void> {
+    // The previous poll is still being sampled if that needs a request whose response is slow.
+    const isNewPoll = state.lastReadTimeMs !== previous.lastReadTimeMs;
+    if (isNewPoll && previous.lastReadTimeMs !== this.storedReadTimeMs) this.markReadingsStale();
+
     // Sampling fails when the request for a type definition does, and the next poll repeats it.
     const samples = state.isLive ? await this.createSamples(state).catch(() => null) : null;
     if (state !== this.poller.store.getState()) return;
@@ -125,8 +128,8 @@ export class NodeWidgetMonitor {
   private storeSamples(samples: NodeSamples, readTimeMs: number | null): void {
     const previous = this.store.getState();
     const next = applySamples(previous, samples);
-    const isNewPoll = readTimeMs !== this.lastTrendTimeMs;
-    this.lastTrendTimeMs = readTimeMs;
+    const isNewPoll = readTimeMs !== this.storedReadTimeMs;
+    this.storedReadTimeMs = readTimeMs;
     this.lastReceivedAtMs = performance.now();
     this.store.setState(isNewPoll ? extendTrends(next, samples.keys()) : next);
 

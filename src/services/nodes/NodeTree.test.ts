@@ -99,3 +99,12 @@ it('does not move a selection to the variable that took over its NodeId', async 
   const { branches, selectedKeys } = tree.store.getState();
   expect(findLoadedNodes(branches, selectedKeys)).toMatchObject([{ displayName: 'TankLevel' }]);
 });
+
+it('selects the variables of a folder that is still loading', async () => {
+  addBulkFolder(server, 3);
+  await expandNodes('Line1');
+
+  void tree.expandNode(findNode('Bulk'));
+
+  expect(await tree.selectChildVariables(findNode('Bulk'))).toBe(3);
+});

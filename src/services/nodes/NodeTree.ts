@@ -40,6 +40,8 @@ export class NodeTree {
   readonly store = createNodeTreeStore();
 
   private loadCount = 0;
+  /** The latest Browse of each expanded node, by key. */
+  private readonly branchLoads = new Map<string, Promise<void>>();
   private requestedAttributeIds = new Set<NodeId>();
 
   /**
@@ -67,18 +69,14 @@ export class NodeTree {
     void this.loadCompanionSpecs(session, listChildren(branches));
   }
 
-  /** Also repeats a Browse that has failed. */
+  /** Resolves when the branch is loaded. Also repeats a Browse that has failed. */
   async expandNode(node: BrowsedNode): Promise<void> {
     const { session, branches, expandedKeys } = this.store.getState();
     this.store.setState({ expandedKeys: updateKeys(expandedKeys, [node], true) });
-    if (!session || branches.get(node.key)?.errorMessage === null) return;
-
-    this.store.setState({ branches: new Map(branches).set(node.key, LOADING_BRANCH) });
-    const loadedBranches = await browseBranches(session, [node]);
-    this.updateState(session, (state) => ({
-      branches: new Map([...state.branches, ...loadedBranches]),
-    }));
-    void this.loadCompanionSpecs(session, listChildren(loadedBranches));
+    if (session && branches.get(node.key)?.errorMessage !== null) {
+      this.branchLoads.set(node.key, this.loadBranch(session, node));
+    }
+    await this.branchLoads.get(node.key);
   }
 
   collapseNode(node: BrowsedNode): void {
@@ -126,6 +124,17 @@ export class NodeTree {
       // The next row of this page that is rendered repeats the request.
       for (const nodeId of nodeIds) requestedIds.delete(nodeId);
     }
+  }
+
+  private async loadBranch(session: ServerSession, node: BrowsedNode): Promise<void> {
+    this.updateState(session, (state) => ({
+      branches: new Map(state.branches).set(node.key, LOADING_BRANCH),
+    }));
+    const loadedBranches = await browseBranches(session, [node]);
+    this.updateState(session, (state) => ({
+      branches: new Map([...state.branches, ...loadedBranches]),
+    }));
+    void this.loadCompanionSpecs(session, listChildren(loadedBranches));
   }
 
   private getChildren(parent: BrowsedNode | null): readonly BrowsedNode[] {

@@ -120,6 +120,25 @@ describe('refresh', () => {
     expect(listEventIds(log).retained).toEqual(['b']);
   });
 
+  it('does not let the state from the refresh overwrite a change that arrived before it', () => {
+    const log = createLog();
+    const newerEvent = { ...createAlarmEvent('newer'), timeMs: 2_000 };
+    const olderEvent = { ...createAlarmEvent('older', { acked: true }), timeMs: 1_000 };
+
+    refreshConditions(log, newerEvent, olderEvent);
+
+    expect(listEventIds(log).retained).toEqual(['newer']);
+  });
+
+  it('accepts an earlier time after the refresh, because the clock may have been set back', () => {
+    const log = createLog();
+    refreshConditions(log, { ...createAlarmEvent('first'), timeMs: 2_000 });
+
+    log.addEvents(TEST_SESSION, [{ ...createAlarmEvent('second'), timeMs: 1_000 }]);
+
+    expect(listEventIds(log).retained).toEqual(['second']);
+  });
+
   it('restores a removed condition that a later refresh repeats', () => {
     const log = createLog(createAlarmEvent('a'));
     refreshConditions(log);

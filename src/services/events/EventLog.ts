@@ -9,8 +9,8 @@ const MAX_SEEN_EVENT_ID_COUNT = 10_000;
 /** Kept for one subscription only, because a restarted server may reuse its EventIds. */
 interface SubscriptionState {
   seenEventIds: Set<string>;
-  /** The retained conditions that the running ConditionRefresh has not repeated yet. */
-  unrepeatedKeys: Set<string>;
+  /** The time of each condition's latest event since RefreshStart. `null` outside a refresh. */
+  refreshTimesMs: Map<string, number> | null;
 }
 
 function getConditionKey(serverId: string, { conditionId, branchId }: ConditionState): string {
@@ -32,13 +32,19 @@ export class EventLog {
   private readonly subscriptionStates = new Map<string, SubscriptionState>();
   private nextSequenceNumber = 0;
 
-  /** A repeated EventId changes no record, but counts as a repetition during a refresh. */
+  /**
+   * A repeated EventId changes no record, but counts as a repetition during a refresh. A refresh may
+   * deliver a state after a newer change of the same condition (OPC 10000-9 §5.5.7).
+   */
   addEvents(session: ServerSession, events: readonly ServerEvent[]): void {
     const { serverId } = session;
-    const { seenEventIds, unrepeatedKeys } = this.getSubscriptionState(serverId);
+    const { seenEventIds, refreshTimesMs } = this.getSubscriptionState(serverId);
     for (const event of events) {
       const key = event.condition && getConditionKey(serverId, event.condition);
-      if (key !== null) unrepeatedKeys.delete(key);
+      if (key !== null && refreshTimesMs) {
+        if (event.timeMs < (refreshTimesMs.get(key) ?? -Infinity)) continue;
+        refreshTimesMs.set(key, event.timeMs);
+      }
       if (seenEventIds.has(event.eventId)) continue;
       if (event.eventId !== '') seenEventIds.add(event.eventId);
       if (key === null) this.addPastEvent(serverId, event);
@@ -50,18 +56,19 @@ export class EventLog {
 
   /** OPC 10000-9 §4.5. */
   startRefresh(serverId: string): void {
-    const keys = this.listRetainedConditions(serverId).map(({ key }) => key);
-    this.getSubscriptionState(serverId).unrepeatedKeys = new Set(keys);
+    this.getSubscriptionState(serverId).refreshTimesMs = new Map();
   }
 
   /** Removes the conditions that the server has not repeated since `startRefresh`. */
   endRefresh(serverId: string): void {
-    const { seenEventIds, unrepeatedKeys } = this.getSubscriptionState(serverId);
+    const state = this.getSubscriptionState(serverId);
+    if (!state.refreshTimesMs) return;
     for (const { key, eventId } of this.listRetainedConditions(serverId)) {
-      if (!unrepeatedKeys.has(key)) continue;
+      if (state.refreshTimesMs.has(key)) continue;
       this.retainedConditions.delete(key);
-      seenEventIds.delete(eventId);
+      state.seenEventIds.delete(eventId);
     }
+    state.refreshTimesMs = null;
   }
 
   /** The server's retained conditions are then stale until a new subscription repeats them. */
@@ -115,7 +122,7 @@ export class EventLog {
   private getSubscriptionState(serverId: string): SubscriptionState {
     const state = this.subscriptionStates.get(serverId) ?? {
       seenEventIds: new Set(),
-      unrepeatedKeys: new Set(),
+      refreshTimesMs: null,
     };
     this.subscriptionStates.set(serverId, state);
     return state;

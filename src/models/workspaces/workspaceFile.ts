@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { UserError } from '@/lib/UserError';
+import { MAX_WIDGET_COUNT } from '@/models/dashboards/dashboardEdits';
 import { idSchema } from '@/models/records/common';
 import {
   WORKSPACE_SCHEMA_VERSION,
@@ -54,6 +55,20 @@ function getFaultMessage(fault: JsonFault): string {
   }
 }
 
+function checkWidgetCounts({ dashboards, frames, widgets }: WorkspaceDocument): void {
+  const dashboardIdsByFrameId = new Map(frames.map(({ id, dashboardId }) => [id, dashboardId]));
+  for (const { id, name } of dashboards) {
+    const dashboardWidgets = widgets.filter(
+      ({ frameId }) => dashboardIdsByFrameId.get(frameId) === id,
+    );
+    if (dashboardWidgets.length > MAX_WIDGET_COUNT) {
+      throw new UserError(
+        `"${name}" has ${dashboardWidgets.length} widgets. A dashboard holds at most ${MAX_WIDGET_COUNT}.`,
+      );
+    }
+  }
+}
+
 /**
  * Returns the workspace in `text`, with every server and source waiting for the user to connect it.
  * Throws a `UserError` that names the cause for any other input.
@@ -74,6 +89,7 @@ export function parseWorkspaceFile(text: string, createId: () => string): Worksp
   if (fieldPath !== undefined) {
     throw new UserError(getFaultMessage({ kind: 'invalidField', fieldPath }));
   }
+  checkWidgetCounts(result.value);
   const document = removeDeviceState(result.value);
   return {
     ...document,

@@ -135,6 +135,16 @@ describe('import', () => {
       formatChangedFile({ servers: [{ ...FILE.servers[0], pollMs: 5 }] }),
       /servers\[0\]\.pollMs/,
     ],
+    [
+      'an oversized dashboard',
+      formatChangedFile({
+        widgets: Array.from({ length: 101 }, (_, index) => ({
+          ...FILE.widgets[0],
+          id: `${index}`,
+        })),
+      }),
+      /has 101 widgets. A dashboard holds at most 100/,
+    ],
     ['a missing parent', formatChangedFile({ tables: [] }), /tags\[0\]\.tableId/],
     ['a repeated id', formatChangedFile({ tags: [FILE.tags[0], FILE.tags[0]] }), /tags\[1\]\.id/],
   ])('refuses %s by its cause and adds nothing', async (_, content, expectedMessage) => {

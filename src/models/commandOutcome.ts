@@ -8,11 +8,13 @@ import { describeRequestError } from './describeRequestError';
 /** A command that would leave later than this after its confirmation is dropped, not delayed. */
 export const MAX_PREPARATION_MS = 5_000;
 
-/** A gateway reports these after it has passed the command on to a device that did not answer. */
+/** A server reports these when a device behind it does not answer, or a handler fails midway. */
 const UNKNOWN_OUTCOME_STATUS_CODES: readonly StatusCode[] = [
   StatusCodes.BadTimeout,
   StatusCodes.BadRequestTimeout,
   StatusCodes.BadCommunicationError,
+  StatusCodes.BadInternalError,
+  StatusCodes.BadUnexpectedError,
 ];
 
 /** Each `cause` is text for users. */

@@ -1,10 +1,13 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { EventRecord } from '@/models/events/eventRecord';
+import type { StatusCode } from '@/opcua/builtInTypes';
 
 /** The state of the event subscription of one connected server. */
 export type FeedStatus =
-  | { state: 'subscribing' | 'subscribed' }
+  | { state: 'subscribing' }
+  /** `refreshRefusal` is set while earlier alarms may be missing: ConditionRefresh was refused. */
+  | { state: 'subscribed'; refreshRefusal?: StatusCode }
   /** The notifier reports no events. */
   | { state: 'unsupported' }
   /** The notifier that the user chose no longer resolves. */

@@ -122,6 +122,17 @@ it('names the status of a failed subscription, and retries on request', async ()
   expect(screen.getByText('Level above high limit')).toBeOnTheScreen();
 });
 
+it('warns of missing alarms from a refused refresh until a refresh succeeds', async () => {
+  const { opcUaServer } = await renderEvents([]);
+  const [{ listener }] = opcUaServer.eventSource.subscriptions;
+
+  await receiveEvents(() => listener.onRefreshRefused(StatusCodes.BadUserAccessDenied));
+  expect(screen.getByText(/Earlier alarms may be missing.*BadUserAccessDenied/)).toBeVisible();
+
+  await receiveEvents(() => listener.onRefreshEnd());
+  expect(screen.queryByText(/Earlier alarms may be missing/)).toBeNull();
+});
+
 it('saves an object as the event source and shows only its alarms', async () => {
   const { platform } = await renderEvents(['tankLevelHigh', 'capHopperLow']);
 

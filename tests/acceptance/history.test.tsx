@@ -142,7 +142,7 @@ describe('read-out', () => {
 
   it('moves with a screen reader’s swipe', async () => {
     await renderValues([10, 20, 30]);
-    const slider = screen.getByRole('slider');
+    const slider = screen.getByRole('adjustable');
 
     fireEvent(slider, 'accessibilityAction', { nativeEvent: { actionName: 'decrement' } });
 

@@ -21,6 +21,10 @@ test('no events', async ({ page, faultProxy, openServerScreen }) => {
   resumeResponses();
   await captureState(page, 'events/empty', 'No alarms or events');
 
+  replaceResultStatus(faultProxy, 'Call', StatusCodes.BadUserAccessDenied);
+  await page.reload();
+  await captureState(page, 'events/refresh-refused', 'Earlier alarms may be missing');
+
   replaceResultStatus(faultProxy, 'CreateMonitoredItems', StatusCodes.BadTooManyMonitoredItems);
   await page.reload();
   await captureState(page, 'events/subscription-failed', 'Subscription failed');

@@ -54,9 +54,9 @@ export function EventHeadline({
               {serverName}
             </Text>
             {sourceName !== '' && (
-              <Text {...originProps} className="max-w-2/3 shrink-0">
-                · {sourceName}
-              </Text>
+              <View className="max-w-[60%]">
+                <Text {...originProps}>· {sourceName}</Text>
+              </View>
             )}
           </>
         )}

@@ -40,7 +40,7 @@ export const EventRow = memo(function EventRow({ record, onOpen }: EventRowProps
             accessibilityLabel={`${ALARM_ACTION_TEXTS[action].label} ${getEventTitle(record)}`}
             variant={action === 'acknowledge' ? 'primaryOutline' : 'outline'}
             size="small"
-            className="mt-1.5 mb-3 max-w-1/2"
+            className="mt-1.5 mb-3 max-w-[55%]"
             onPress={() => onOpen(record)}
           />
         )}

@@ -1,6 +1,7 @@
 import { useEvents } from '@/hooks/useEvents';
 import { useServices } from '@/hooks/useServices';
 import type { Server } from '@/models/records/server';
+import { getStatusName } from '@/opcua/statusCodes';
 
 export interface FeedProblemProps {
   server: Server;
@@ -11,18 +12,31 @@ interface FeedProblem {
   tone: 'neutral' | 'danger';
   title: string;
   message: string;
-  /** Replaces `title` where `message` does not fit. */
+  /** The text of the banner. Defaults to `title`. */
   summary?: string;
   action: { label: string; onPress(): void };
 }
 
-/** Says why a connected server sends no events, or returns `null`. */
+/** Says why events of a connected server are missing, or returns `null`. */
 export function useFeedProblem({ server, onChooseSource }: FeedProblemProps): FeedProblem | null {
   const { eventMonitor } = useServices();
   const status = useEvents(({ feedStatuses }) => feedStatuses[server.id]);
   const sourceName = server.eventNotifier?.label ?? 'This server';
   const sourceAction = { label: 'Change source', onPress: () => onChooseSource(server.id) };
+  const retryAction = { label: 'Retry', onPress: () => eventMonitor.resubscribe(server.id) };
   switch (status?.state) {
+    case 'subscribed': {
+      if (status.refreshRefusal === undefined) return null;
+      const title = 'Earlier alarms may be missing';
+      const message = `The server did not repeat them: ${getStatusName(status.refreshRefusal)}.`;
+      return {
+        tone: 'neutral',
+        title,
+        message,
+        summary: `${title}. ${message}`,
+        action: retryAction,
+      };
+    }
     case 'unsupported':
       return {
         tone: 'neutral',
@@ -43,7 +57,7 @@ export function useFeedProblem({ server, onChooseSource }: FeedProblemProps): Fe
         title: 'Subscription failed',
         message: status.cause,
         summary: `No events. ${status.cause}`,
-        action: { label: 'Retry', onPress: () => eventMonitor.resubscribe(server.id) },
+        action: retryAction,
       };
     default:
       return null;

@@ -70,7 +70,8 @@ export function ChartPlot({
     <GestureDetector gesture={gesture}>
       <View
         accessible
-        role="slider"
+        // Unlike the slider role, this gives VoiceOver the adjustable trait.
+        accessibilityRole="adjustable"
         aria-label="Chart cursor"
         aria-valuetext={cursorText}
         accessibilityActions={ACCESSIBILITY_ACTIONS}

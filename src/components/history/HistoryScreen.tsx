@@ -52,7 +52,7 @@ export function HistoryScreen({ serverId, initialNodeId }: HistoryScreenProps): 
             <View className="border-b border-border sm:flex-1 sm:border-b-0">
               <NodeChoiceRow label="Variable" icon={Tag} node={choice.node} onPress={openPicker} />
             </View>
-            <View className="sm:max-w-2/3">
+            <View className="sm:max-w-[60%]">
               <RangeBar
                 rangeChoice={rangeChoice}
                 onChange={setRangeChoice}

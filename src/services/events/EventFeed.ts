@@ -72,7 +72,13 @@ export class EventFeed {
     return {
       onEvents: (events) => this.applyChange(() => log.addEvents(session, events)),
       onRefreshStart: () => this.applyChange(() => log.startRefresh(session.serverId)),
-      onRefreshEnd: () => this.applyChange(() => log.endRefresh(session.serverId)),
+      onRefreshEnd: () =>
+        this.applyChange(() => {
+          log.endRefresh(session.serverId);
+          this.status = { state: 'subscribed' };
+        }),
+      onRefreshRefused: (refreshRefusal) =>
+        this.applyChange(() => (this.status = { state: 'subscribed', refreshRefusal })),
       onError: (error) => this.applyChange(() => this.handleFailure(error)),
     };
   }

@@ -54,6 +54,7 @@ it('calls a method that two objects share on the chosen object', async () => {
 it.each([
   ['unknown', new ResponseMissingError('timeout', 'Call timed out')],
   ['unknown', new ServiceError(StatusCodes.BadCommunicationError, 'device did not answer')],
+  ['unknown', new ServiceError(StatusCodes.BadInternalError, 'handler threw')],
   ['refused', new ServiceError(StatusCodes.BadUserAccessDenied, 'Call is refused')],
 ])('reports %s and sends no second call after %p', async (expectedKind, error) => {
   server.failNextRequest('call', error);

@@ -4,9 +4,11 @@ import type { BuiltInTypeId, DataValue, StatusCode } from '@/opcua/builtInTypes'
 export type DataSetWriterId = number | string;
 
 export interface WriterGroupAddress {
-  /** The origin of the message when it has no PublisherId. */
+  /** `origin` when the message has no PublisherId. */
   publisherId: string;
   writerGroupId: number | null;
+  /** The MQTT topic or the address of the UDP sender. */
+  origin: string;
 }
 
 /** The part of FieldMetaData (OPC 10000-14 §6.2.3.2.4) that decoding needs. */

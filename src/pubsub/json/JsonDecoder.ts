@@ -42,37 +42,44 @@ export class JsonDecoder implements MessageDecoder {
     if (!roots.every(isJsonObject)) {
       throw new UnreadableMessageError('notJson', 'root is not an object or an array of objects');
     }
-    return roots.flatMap((root, position) => this.decodeRoot(root, position, origin));
+    return roots.flatMap((root, rootIndex) => this.decodeRoot(root, rootIndex, origin));
   }
 
-  private decodeRoot(root: JsonObject, position: number, origin: string): NetworkMessage[] {
+  private decodeRoot(root: JsonObject, rootIndex: number, origin: string): NetworkMessage[] {
     if (root.MessageType === 'ua-metadata') {
-      return [createNetworkMessage(decodePublisherId(root), [], decodeMetadata(root))];
-    }
-    if (hasNetworkMessageHeader(root)) {
-      const publisherId = decodePublisherId(root);
-      return toArray(root.Messages ?? []).map((message, messagePosition) =>
-        this.decodeDataSetMessage(decodeObject(message), messagePosition, publisherId, origin),
-      );
+      return [
+        createNetworkMessage({
+          publisherId: decodePublisherId(root),
+          metadata: decodeMetadata(root),
+        }),
+      ];
     }
     if (isIgnoredMessage(root)) return [];
-    if (typeof root.NodeId === 'string' && 'Value' in root)
-      return [decodeSample(root, root.NodeId)];
-    return [this.decodeDataSetMessage(root, position, null, origin)];
+    if (hasNetworkMessageHeader(root)) {
+      const publisherId = decodePublisherId(root);
+      const messages = toArray(root.Messages ?? []).map((message, messageIndex) =>
+        this.decodeDataSetMessage(decodeObject(message), messageIndex, publisherId, origin),
+      );
+      return messages.length > 0 ? messages : [createNetworkMessage({ publisherId })];
+    }
+    if (typeof root.NodeId === 'string' && 'Value' in root) {
+      return [createNetworkMessage({ dataSetMessages: [decodeSample(root, root.NodeId)] })];
+    }
+    return [this.decodeDataSetMessage(root, rootIndex, null, origin)];
   }
 
   private decodeDataSetMessage(
     json: JsonObject,
-    position: number,
+    messageIndex: number,
     networkPublisherId: string | null,
     origin: string,
   ): NetworkMessage {
     const header: JsonObject = hasDataSetMessageHeader(json) ? json : { Payload: json };
     const publisherId = networkPublisherId ?? decodePublisherId(header);
-    const group = { publisherId: publisherId ?? origin, writerGroupId: null };
+    const group = { publisherId: publisherId ?? origin, writerGroupId: null, origin };
     const dataSetWriterId =
       decodeOptional(header.DataSetWriterId, decodeWriterId) ??
-      this.layouts.listWriterIds(group, 1)[position] ??
+      this.layouts.listWriterIds(group, 1)[messageIndex] ??
       null;
     const dataSetWriterName = decodeOptional(header.DataSetWriterName, decodeString);
     const version = decodeOptional(header.MetaDataVersion, decodeObject);
@@ -85,20 +92,23 @@ export class JsonDecoder implements MessageDecoder {
     const messageType = DATA_SET_MESSAGE_TYPES.get(header.MessageType) ?? 'keyFrame';
     const payload = messageType === 'keepAlive' ? {} : decodeObject(header.Payload ?? {});
 
-    return createNetworkMessage(publisherId, [
-      {
-        dataSetWriterId,
-        dataSetWriterName,
-        messageType,
-        isValid: true,
-        sequenceNumber: decodeOptional(header.SequenceNumber, decodeInteger),
-        statusCode: decodeStatusCode(header.Status),
-        majorVersion,
-        layout,
-        isLayoutMissing: false,
-        fields: decodeJsonFields(payload, layout),
-      },
-    ]);
+    const message: DataSetMessage = {
+      dataSetWriterId,
+      dataSetWriterName,
+      messageType,
+      isValid: true,
+      sequenceNumber: decodeOptional(header.SequenceNumber, decodeInteger),
+      statusCode: decodeStatusCode(header.Status),
+      majorVersion,
+      layout,
+      isLayoutMissing: false,
+      fields: decodeJsonFields(payload, layout),
+    };
+    return createNetworkMessage({
+      publisherId,
+      networkMessageNumber: messageIndex + 1,
+      dataSetMessages: [message],
+    });
   }
 }
 
@@ -106,12 +116,15 @@ function toArray(json: unknown): unknown[] {
   return Array.isArray(json) ? json : [json];
 }
 
-function createNetworkMessage(
-  publisherId: string | null,
-  dataSetMessages: DataSetMessage[],
-  metadata: DataSetMetadata | null = null,
-): NetworkMessage {
-  return { publisherId, writerGroupId: null, networkMessageNumber: 1, dataSetMessages, metadata };
+function createNetworkMessage(members: Partial<NetworkMessage>): NetworkMessage {
+  return {
+    publisherId: null,
+    writerGroupId: null,
+    networkMessageNumber: 1,
+    dataSetMessages: [],
+    metadata: null,
+    ...members,
+  };
 }
 
 /** A payload may have a field named `Messages`, so that member alone proves nothing. */
@@ -138,7 +151,8 @@ function hasDataSetMessageHeader(json: JsonObject): boolean {
 function isIgnoredMessage(json: JsonObject): boolean {
   const { MessageType } = json;
   const isStandardType = typeof MessageType === 'string' && MessageType.startsWith('ua-');
-  if (isStandardType) return !DATA_SET_MESSAGE_TYPES.has(MessageType) && !('Payload' in json);
+  const isDataType = MessageType === 'ua-data' || DATA_SET_MESSAGE_TYPES.has(MessageType);
+  if (isStandardType) return !isDataType && !('Payload' in json);
   return Array.isArray(json.Fields) && 'ConfigurationVersion' in json;
 }
 
@@ -180,21 +194,17 @@ function decodeFieldMetadata(json: JsonObject): FieldLayout {
  * Decodes a sample of Azure OPC Publisher: one node of the server at `EndpointUrl`. Samples of one
  * batch share their SequenceNumber, so it cannot detect duplicates.
  */
-function decodeSample(json: JsonObject, nodeId: string): NetworkMessage {
+function decodeSample(json: JsonObject, nodeId: string): DataSetMessage {
   const displayName = decodeOptional(json.DisplayName, decodeString) ?? undefined;
-  return createNetworkMessage(null, [
-    {
-      dataSetWriterId: decodeOptional(json.EndpointUrl, decodeString),
-      messageType: 'keyFrame',
-      isValid: true,
-      sequenceNumber: null,
-      statusCode: decodeStatusCode(json.Status),
-      majorVersion: null,
-      layout: null,
-      isLayoutMissing: false,
-      fields: [
-        { index: 0, name: nodeId, displayName, dataValue: decodeJsonField(json.Value, null) },
-      ],
-    },
-  ]);
+  return {
+    dataSetWriterId: decodeOptional(json.EndpointUrl, decodeString),
+    messageType: 'keyFrame',
+    isValid: true,
+    sequenceNumber: null,
+    statusCode: decodeStatusCode(json.Status),
+    majorVersion: null,
+    layout: null,
+    isLayoutMissing: false,
+    fields: [{ index: 0, name: nodeId, displayName, dataValue: decodeJsonField(json.Value, null) }],
+  };
 }

@@ -13,6 +13,7 @@ import {
 } from '@/opcua/builtInTypes';
 import { MAX_DATE_TIME_MS, MIN_DATE_TIME_MS } from '@/opcua/encoding/dateTime';
 import { DecodingError } from '@/opcua/encoding/DecodingError';
+import { NULL_EXTENSION_OBJECT } from '@/opcua/encoding/extensionObject';
 import { StatusCodes } from '@/opcua/generated/StatusCodes';
 import { formatExpandedNodeId, formatNodeId, NULL_NODE_ID } from '@/opcua/nodeId';
 
@@ -51,6 +52,20 @@ export const JSON_SCALAR_DECODERS: Partial<Record<BuiltInTypeId, (json: unknown)
     [BuiltInType.LocalizedText]: decodeLocalizedText,
     [BuiltInType.ExtensionObject]: decodeExtensionObject,
   };
+
+/** What the null of each nullable type decodes to in the binary encoding (OPC 10000-6 §5.1.2). */
+export const NULL_VALUES: Partial<Record<BuiltInTypeId, ScalarValue>> = {
+  [BuiltInType.String]: null,
+  [BuiltInType.DateTime]: MIN_DATE_TIME_MS,
+  [BuiltInType.Guid]: '00000000-0000-0000-0000-000000000000',
+  [BuiltInType.ByteString]: null,
+  [BuiltInType.XmlElement]: null,
+  [BuiltInType.NodeId]: NULL_NODE_ID,
+  [BuiltInType.ExpandedNodeId]: NULL_NODE_ID,
+  [BuiltInType.QualifiedName]: { namespaceIndex: 0, name: '' },
+  [BuiltInType.LocalizedText]: { locale: null, text: null },
+  [BuiltInType.ExtensionObject]: NULL_EXTENSION_OBJECT,
+};
 
 function rejectValue(json: unknown, expectedType: string): never {
   throw new DecodingError(`JSON value of type ${typeof json} is not a valid ${expectedType}`);
@@ -140,10 +155,11 @@ function decodeQualifiedName(json: unknown): QualifiedName {
     const [prefix = '', namespaceIndex = 0] = /^(\d+):/.exec(json) ?? [];
     return { namespaceIndex: Number(namespaceIndex), name: json.slice(prefix.length) };
   }
-  const { Name = '', Uri = 0 } = decodeObject(json);
+  const { Name, Uri = 0 } = decodeObject(json);
+  const name = decodeString(Name ?? '');
   return typeof Uri === 'string'
-    ? { namespaceIndex: 0, name: `nsu=${Uri};${decodeString(Name)}` }
-    : { namespaceIndex: decodeInteger(Uri), name: decodeString(Name) };
+    ? { namespaceIndex: 0, name: `nsu=${Uri};${name}` }
+    : { namespaceIndex: decodeInteger(Uri), name };
 }
 
 function decodeLocalizedText(json: unknown): LocalizedText {

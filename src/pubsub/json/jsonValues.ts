@@ -16,6 +16,7 @@ import {
   decodeStatusCode,
   JSON_SCALAR_DECODERS,
   NON_FINITE_NUMBERS,
+  NULL_VALUES,
 } from './jsonScalars';
 import { isJsonObject, type JsonObject } from './parseJsonPayload';
 
@@ -68,7 +69,10 @@ export function isPlainStructure(json: unknown): json is JsonObject {
  */
 export function decodeJsonValue(json: unknown, declaredType: BuiltInTypeId | null): DataValue {
   if (isJsonObject(json)) {
-    if (isEnvelope(json)) return decodeEnvelope(json, declaredType);
+    // `{}` is both a Good StatusCode and an empty Variant.
+    const isStatusCode =
+      declaredType === BuiltInType.StatusCode && hasOnlyKeys(json, STATUS_CODE_KEYS);
+    if (!isStatusCode && isEnvelope(json)) return decodeEnvelope(json, declaredType);
     if (isBadStatusObject(json)) return createStatusValue(decodeStatusCode(json));
   }
   return convertVariantField(decodeVariant(json, declaredType));
@@ -79,9 +83,10 @@ function decodeEnvelope(envelope: JsonObject, declaredType: BuiltInTypeId | null
   const body = envelope.Value ?? envelope.Body ?? envelope.Array ?? null;
   const dimensions = envelope.Dimensions ?? envelope.Dimension;
   const statusCode = decodeOptional(envelope.Status ?? envelope.StatusCode, decodeStatusCode) ?? 0;
+  const hasVariant = typeIdOrName !== undefined || 'Value' in envelope;
 
   let dataValue: DataValue;
-  if (body === null && (typeIdOrName === undefined || isBadStatus(statusCode))) {
+  if (body === null && (!hasVariant || isBadStatus(statusCode))) {
     dataValue = createStatusValue(statusCode);
   } else if (typeIdOrName === undefined && dimensions === undefined) {
     // A 1.04 DataValue nests its Variant.
@@ -100,6 +105,9 @@ function decodeVariant(json: unknown, type: BuiltInTypeId | null, dimensions?: u
   if (!Array.isArray(json)) {
     // Metadata declares a field of an abstract type as Variant or Null.
     const builtInType = !type || type === BuiltInType.Variant ? inferType(json) : type;
+    if (json === null && !(builtInType in NULL_VALUES)) {
+      return { builtInType: BuiltInType.Null, value: null };
+    }
     return { builtInType, value: decodeScalar(json, builtInType) };
   }
   const { elements, arrayDimensions } = Array.isArray(dimensions)
@@ -119,7 +127,7 @@ function decodeVariant(json: unknown, type: BuiltInTypeId | null, dimensions?: u
 }
 
 function decodeScalar(json: unknown, builtInType: BuiltInTypeId): ScalarValue {
-  if (json === null) return null;
+  if (json === null) return NULL_VALUES[builtInType] ?? null;
   const decode = JSON_SCALAR_DECODERS[builtInType];
   // The remaining types, Variant and DataValue, contain another value.
   return decode ? decode(json) : decodeJsonValue(json, null);
@@ -153,8 +161,9 @@ function inferType(json: unknown): BuiltInTypeId {
       return NON_FINITE_NUMBERS.includes(json) ? BuiltInType.Double : BuiltInType.String;
   }
   if (json === null) return BuiltInType.Null;
-  if (!isJsonObject(json) || isEnvelope(json) || isBadStatusObject(json))
+  if (!isJsonObject(json) || isEnvelope(json) || isBadStatusObject(json)) {
     return BuiltInType.Variant;
+  }
   const isLocalizedText = hasOnlyKeys(json, LOCALIZED_TEXT_KEYS);
   return isLocalizedText ? BuiltInType.LocalizedText : BuiltInType.ExtensionObject;
 }

@@ -10,14 +10,14 @@ const CONNACK_ACCEPTED = parseHex('20 02 00 00');
 /** QoS 0, remaining length 16,383, topic `t`. */
 const LARGE_PUBLISH = parseHex('30 ff7f 0001 74', '00'.repeat(16_380));
 
-/** Opens a receiver on an in-memory socket, whose broker accepts everything unless it is silent. */
-function openReceiver({ isSilent = false } = {}) {
+/** Opens a receiver on an in-memory socket, whose broker accepts every request or answers none. */
+function openReceiver({ isUnresponsive = false } = {}) {
   const connection = { packetTypes: [], close: jest.fn() };
   const socket = {
     close: connection.close,
     write([packetType, , ...body]) {
       connection.packetTypes.push(packetType);
-      if (isSilent) return;
+      if (isUnresponsive) return;
       if (packetType === CONNECT) connection.sendBytes(CONNACK_ACCEPTED);
       if (packetType === SUBSCRIBE)
         connection.sendBytes(Uint8Array.of(0x90, 3, body[0], body[1], 0));
@@ -43,9 +43,9 @@ function openReceiver({ isSilent = false } = {}) {
 
 afterEach(() => jest.useRealTimers());
 
-it('gives up on a silent broker after 10 s', async () => {
+it('times out after 10 s without a response', async () => {
   jest.useFakeTimers();
-  const { opening } = openReceiver({ isSilent: true });
+  const { opening } = openReceiver({ isUnresponsive: true });
   const rejection = expect(opening).rejects.toMatchObject({ reason: 'timeout' });
 
   await jest.advanceTimersByTimeAsync(10_000);

@@ -4,7 +4,7 @@ import { DecodingError } from '@/opcua/encoding/DecodingError';
 import type { DataSetMessage, LayoutProvider, MessageDecoder, NetworkMessage } from '../messages';
 import { checkMessageSize } from '../UnreadableMessageError';
 import { ChunkAssembler } from './ChunkAssembler';
-import { decodeAnnouncement, METADATA_ANNOUNCEMENT_TYPE } from './decodeAnnouncement';
+import { decodeAnnouncement, isLegacyAnnouncementType } from './decodeAnnouncement';
 import { type DataSetContext, decodeDataSetMessage } from './decodeDataSetMessage';
 import {
   decodeSecurityHeader,
@@ -33,10 +33,9 @@ export class UadpDecoder implements MessageDecoder {
     if (header === null) return [];
     const { publisherId, writerGroupId, networkMessageNumber, isAnnouncement } = header;
 
-    // UA-.NETStandard 1.5 flags a security header in its metadata but omits it. As SecurityFlags,
-    // the announcement type would mean "encrypted but not signed", which the standard forbids.
-    const isHeaderOmitted = isAnnouncement && bytes[reader.offset] === METADATA_ANNOUNCEMENT_TYPE;
-    const hasSecurityHeader = header.hasSecurityHeader && !isHeaderOmitted;
+    const isLegacy =
+      isAnnouncement && header.hasSecurityHeader && isLegacyAnnouncementType(bytes[reader.offset]);
+    const hasSecurityHeader = header.hasSecurityHeader && !isLegacy;
     const securityHeader = hasSecurityHeader ? decodeSecurityHeader(reader) : NO_SECURITY_HEADER;
     let payload: Uint8Array | null = readPayload(reader, bytes, securityHeader, this.security);
 
@@ -57,7 +56,7 @@ export class UadpDecoder implements MessageDecoder {
         writerGroupId,
         networkMessageNumber,
         dataSetMessages: isAnnouncement ? [] : this.decodePayload(payload, header, origin),
-        metadata: isAnnouncement ? decodeAnnouncement(payload) : null,
+        metadata: isAnnouncement ? decodeAnnouncement(payload, isLegacy) : null,
       },
     ];
   }
@@ -72,6 +71,7 @@ export class UadpDecoder implements MessageDecoder {
     const group = {
       publisherId: header.publisherId ?? origin,
       writerGroupId: header.writerGroupId,
+      origin,
     };
     if (header.dataSetWriterIds) {
       const context = { group, layouts, defaultMajorVersion: null };
@@ -113,9 +113,13 @@ function decodeConfiguredMessages(
     const message = decodeDataSetMessage(reader, writerId, context);
     messages.push(message);
     const configuredSize = message.layout?.configuredSize;
-    if (configuredSize !== undefined)
-      reader.skipBytes(startOffset + configuredSize - reader.offset);
-    else if (!isDecodedToEnd(message)) break;
+    if (configuredSize !== undefined) {
+      if (message.isValid && reader.offset > startOffset + configuredSize) {
+        throw new DecodingError(`writer ${writerId} exceeds configuredSize ${configuredSize}`);
+      }
+      reader.offset = startOffset;
+      reader.skipBytes(configuredSize);
+    }
     if (reader.remainingByteCount === 0) break;
   }
   return messages;
@@ -129,13 +133,8 @@ function decodeUnidentifiedMessages(
 ): DataSetMessage[] {
   const messages: DataSetMessage[] = [];
   while (messages.length < MAX_DATA_SET_MESSAGE_COUNT) {
-    const message = decodeDataSetMessage(reader, null, context);
-    messages.push(message);
-    if (!isDecodedToEnd(message) || !payload[reader.offset]) return messages;
+    messages.push(decodeDataSetMessage(reader, null, context));
+    if (!payload[reader.offset]) return messages;
   }
   throw new DecodingError(`payload has more than ${MAX_DATA_SET_MESSAGE_COUNT} DataSetMessages`);
-}
-
-function isDecodedToEnd(message: DataSetMessage): boolean {
-  return message.isValid && !message.isLayoutMissing;
 }

@@ -7,18 +7,27 @@ import { isBadStatus } from '@/opcua/statusCodes';
 import { findBuiltInType } from '../fieldValues';
 import type { DataSetMetadata, FieldLayout } from '../messages';
 
-export const METADATA_ANNOUNCEMENT_TYPE = 2;
+const METADATA_TYPE = 2;
+const LEGACY_TYPES = { endpoints: 2, metadata: 4, writerConfiguration: 8 };
 
 const ABSTRACT_STRUCTURE_TYPE_ID = `i=${BuiltInType.ExtensionObject}`;
 const STATUS_CODE_BYTE_LENGTH = 4;
 
 /**
+ * UA-.NETStandard 1.5 flags a security header but omits it, and has its own announcement types. As
+ * SecurityFlags, each would be an option without the signed bit.
+ */
+export function isLegacyAnnouncementType(byte: number | undefined): boolean {
+  return Object.values(LEGACY_TYPES).some((type) => type === byte);
+}
+
+/**
  * Decodes a discovery announcement (OPC 10000-14 §7.2.4.6). Returns `null` unless it carries valid
  * DataSetMetaData.
  */
-export function decodeAnnouncement(payload: Uint8Array): DataSetMetadata | null {
+export function decodeAnnouncement(payload: Uint8Array, isLegacy: boolean): DataSetMetadata | null {
   const reader = new BinaryReader(payload);
-  if (reader.readByte() !== METADATA_ANNOUNCEMENT_TYPE) return null;
+  if (reader.readByte() !== (isLegacy ? LEGACY_TYPES.metadata : METADATA_TYPE)) return null;
   reader.skipBytes(2); // SequenceNumber
   const dataSetWriterId = reader.readUInt16();
   skipStructureLength(reader);

@@ -1,25 +1,17 @@
-import type { DataValue } from '@/opcua/builtInTypes';
 import type { BinaryReader } from '@/opcua/encoding/BinaryReader';
 import { DecodingError } from '@/opcua/encoding/DecodingError';
-import { decodeDataValue, decodeVariant } from '@/opcua/encoding/variantCodec';
 
-import { convertVariantField } from '../fieldValues';
 import type {
-  DataSetField,
-  DataSetLayout,
   DataSetMessage,
   DataSetMessageType,
   LayoutProvider,
   WriterGroupAddress,
 } from '../messages';
-import { decodeRawField } from './decodeRawField';
+import { decodeFields, type FieldEncoding, skipFields } from './decodeFields';
 
 // DataSetFlags1
 const IS_VALID = 0x01;
 const FIELD_ENCODING_MASK = 0x06;
-const FIELD_ENCODING_VARIANT = 0x00;
-const FIELD_ENCODING_RAW_DATA = 0x02;
-const FIELD_ENCODING_DATA_VALUE = 0x04;
 const HAS_SEQUENCE_NUMBER = 0x08;
 const HAS_STATUS = 0x10;
 const HAS_MAJOR_VERSION = 0x20;
@@ -31,6 +23,7 @@ const MESSAGE_TYPE_MASK = 0x0f;
 const HAS_TIMESTAMP = 0x10;
 const HAS_PICOSECONDS = 0x20;
 
+const FIELD_ENCODINGS: FieldEncoding[] = ['Variant', 'RawData', 'DataValue'];
 const MESSAGE_TYPES: DataSetMessageType[] = ['keyFrame', 'deltaFrame', 'event', 'keepAlive'];
 
 export interface DataSetContext {
@@ -40,7 +33,10 @@ export interface DataSetContext {
   defaultMajorVersion: number | null;
 }
 
-/** OPC 10000-14 §7.2.4.5 */
+/**
+ * Decodes one DataSetMessage (OPC 10000-14 §7.2.4.5). Leaves `reader` after its fields, or at the
+ * end of the input when their length is unknown.
+ */
 export function decodeDataSetMessage(
   reader: BinaryReader,
   dataSetWriterId: number | null,
@@ -50,6 +46,8 @@ export function decodeDataSetMessage(
   const flags2 = flags1 & HAS_FLAGS_2 ? reader.readByte() : 0;
   const messageType = MESSAGE_TYPES[flags2 & MESSAGE_TYPE_MASK];
   if (!messageType) throw new DecodingError(`DataSetFlags2 ${flags2} has an unknown message type`);
+  const fieldEncoding = FIELD_ENCODINGS[(flags1 & FIELD_ENCODING_MASK) >> 1];
+  if (!fieldEncoding) throw new DecodingError(`DataSetFlags1 ${flags1} has a reserved encoding`);
 
   const sequenceNumber = flags1 & HAS_SEQUENCE_NUMBER ? reader.readUInt16() : null;
   if (flags2 & HAS_TIMESTAMP) reader.skipBytes(8);
@@ -61,10 +59,12 @@ export function decodeDataSetMessage(
 
   const isValid = (flags1 & IS_VALID) !== 0;
   const isHeartbeat = messageType === 'keyFrame' && reader.remainingByteCount === 0;
-  const hasFields = isValid && messageType !== 'keepAlive' && !isHeartbeat;
-  const fieldEncoding = flags1 & FIELD_ENCODING_MASK;
+  const hasFields = messageType !== 'keepAlive' && !isHeartbeat;
   const layout = layouts.findLayout(group, dataSetWriterId, majorVersion);
-  const isLayoutMissing = hasFields && fieldEncoding === FIELD_ENCODING_RAW_DATA && layout === null;
+  const isLayoutMissing = isValid && hasFields && fieldEncoding === 'RawData' && layout === null;
+  const format = { messageType, fieldEncoding, layout };
+  const isDecodable = isValid && !isLayoutMissing;
+  if (hasFields && !isDecodable) skipFields(reader, format);
   return {
     dataSetWriterId,
     messageType,
@@ -74,47 +74,6 @@ export function decodeDataSetMessage(
     majorVersion,
     layout,
     isLayoutMissing,
-    fields:
-      hasFields && !isLayoutMissing ? decodeFields(reader, messageType, fieldEncoding, layout) : [],
+    fields: hasFields && isDecodable ? decodeFields(reader, format) : [],
   };
-}
-
-function decodeFields(
-  reader: BinaryReader,
-  messageType: DataSetMessageType,
-  fieldEncoding: number,
-  layout: DataSetLayout | null,
-): DataSetField[] {
-  const isDeltaFrame = messageType === 'deltaFrame';
-  const isFieldCountOmitted = fieldEncoding === FIELD_ENCODING_RAW_DATA && !isDeltaFrame;
-  const fieldCount = isFieldCountOmitted && layout ? layout.fields.length : reader.readUInt16();
-
-  const fields: DataSetField[] = [];
-  for (let position = 0; position < fieldCount; position++) {
-    const index = isDeltaFrame ? reader.readUInt16() : position;
-    const dataValue = decodeFieldValue(reader, fieldEncoding, layout, index);
-    fields[position] = { index, name: null, dataValue };
-  }
-  return fields;
-}
-
-function decodeFieldValue(
-  reader: BinaryReader,
-  fieldEncoding: number,
-  layout: DataSetLayout | null,
-  index: number,
-): DataValue {
-  switch (fieldEncoding) {
-    case FIELD_ENCODING_VARIANT:
-      return convertVariantField(decodeVariant(reader));
-    case FIELD_ENCODING_DATA_VALUE:
-      return decodeDataValue(reader);
-    case FIELD_ENCODING_RAW_DATA: {
-      const field = layout?.fields[index];
-      if (!field) throw new DecodingError(`FieldIndex ${index} is not in the layout`);
-      return decodeRawField(reader, field);
-    }
-    default:
-      throw new DecodingError(`fieldEncoding ${fieldEncoding} is reserved`);
-  }
 }

@@ -1,82 +1,115 @@
-import { BuiltInType, type DataValue, type ScalarValue, type Variant } from '@/opcua/builtInTypes';
+import {
+  BuiltInType,
+  type BuiltInTypeId,
+  type DataValue,
+  type ScalarValue,
+  type Variant,
+} from '@/opcua/builtInTypes';
 import type { BinaryReader } from '@/opcua/encoding/BinaryReader';
 import { DecodingError } from '@/opcua/encoding/DecodingError';
-import { decodeMatrix, decodeVariant, getScalarDecoder } from '@/opcua/encoding/variantCodec';
+import { decodeVariant, getScalarDecoder } from '@/opcua/encoding/variantCodec';
 
 import { convertVariantField } from '../fieldValues';
 import { type FieldLayout, SCALAR_VALUE_RANK } from '../messages';
 import { UnreadableMessageError } from '../UnreadableMessageError';
 
+/** open62541 omits the count that the standard puts before the dimensions of a matrix. */
+export type MatrixFormat = 'standard' | 'open62541';
+
 const LENGTH_PREFIX_BYTE_LENGTH = 4;
 
+const FIXED_BYTE_LENGTHS: Partial<Record<BuiltInTypeId, number>> = {
+  [BuiltInType.Boolean]: 1,
+  [BuiltInType.SByte]: 1,
+  [BuiltInType.Byte]: 1,
+  [BuiltInType.Int16]: 2,
+  [BuiltInType.UInt16]: 2,
+  [BuiltInType.Int32]: 4,
+  [BuiltInType.UInt32]: 4,
+  [BuiltInType.Int64]: 8,
+  [BuiltInType.UInt64]: 8,
+  [BuiltInType.Float]: 4,
+  [BuiltInType.Double]: 8,
+  [BuiltInType.DateTime]: 8,
+  [BuiltInType.Guid]: 16,
+  [BuiltInType.StatusCode]: 4,
+};
+
 /** Decodes a RawData field, which has no type byte and may be padded (OPC 10000-14 §7.2.4.5.11). */
-export function decodeRawField(reader: BinaryReader, field: FieldLayout): DataValue {
+export function decodeRawField(
+  reader: BinaryReader,
+  field: FieldLayout,
+  matrixFormat: MatrixFormat,
+): DataValue {
   const { builtInType, valueRank } = field;
-  const isScalar = valueRank === SCALAR_VALUE_RANK;
-  if (field.isConcreteStructure || (!isScalar && valueRank < 1)) {
+  if (field.isConcreteStructure || (valueRank !== SCALAR_VALUE_RANK && valueRank < 1)) {
     throw new UnreadableMessageError(
       'rawDataUnsupported',
       `field ${field.name} is a structure or has the variable valueRank ${valueRank}`,
     );
   }
-  if (!isScalar) return convertVariantField(decodePaddedArray(reader, field));
+  if (valueRank === 1) return convertVariantField(decodePaddedArray(reader, field));
+  if (valueRank > 1) return convertVariantField(decodePaddedMatrix(reader, field, matrixFormat));
   if (builtInType === BuiltInType.Variant) return convertVariantField(decodeVariant(reader));
   const value = decodePaddedScalar(reader, field);
   return { builtInType, value, statusCode: 0, sourceTimestampMs: null, serverTimestampMs: null };
 }
 
 function decodePaddedScalar(reader: BinaryReader, field: FieldLayout): ScalarValue {
-  const { builtInType, maxStringLength } = field;
   const startOffset = reader.offset;
-  const value = getScalarDecoder(builtInType)(reader);
-  const isString = builtInType === BuiltInType.String || builtInType === BuiltInType.ByteString;
-  if (isString && maxStringLength > 0) {
-    reader.skipBytes(startOffset + LENGTH_PREFIX_BYTE_LENGTH + maxStringLength - reader.offset);
+  const value = getScalarDecoder(field.builtInType)(reader);
+  if (isPaddedString(field)) {
+    reader.skipBytes(startOffset + getElementByteLength(field) - reader.offset);
   }
   return value;
 }
 
 function decodePaddedArray(reader: BinaryReader, field: FieldLayout): Variant {
-  const decodeElement = (): ScalarValue => decodePaddedScalar(reader, field);
-  const { elements, arrayDimensions } =
-    field.valueRank === 1
-      ? { elements: reader.readArray(decodeElement), arrayDimensions: undefined }
-      : decodeRawMatrix(reader, field.arrayDimensions, decodeElement);
-
-  const isPadded = field.arrayDimensions.length > 0 && !field.arrayDimensions.includes(0);
-  if (isPadded) {
-    // Zero bytes are a valid encoding of every type, so the padding is skipped by decoding it.
-    const maxElementCount = multiplyLengths(field.arrayDimensions);
-    reader.readElements(maxElementCount - elements.length, decodeElement);
-  }
-  return { builtInType: field.builtInType, value: elements, arrayDimensions };
+  const value = reader.readArray(() => decodePaddedScalar(reader, field));
+  reader.skipBytes(getPaddingByteLength(field, value.length));
+  return { builtInType: field.builtInType, value };
 }
 
-/** open62541 writes the declared dimensions without the count that the standard puts before them. */
-function decodeRawMatrix(
+/** Strict, because only a `DecodingError` tells the caller that `matrixFormat` is the wrong one. */
+function decodePaddedMatrix(
   reader: BinaryReader,
-  maxDimensions: number[],
-  decodeElement: () => ScalarValue,
-): { elements: ScalarValue[]; arrayDimensions: number[] } {
-  const startOffset = reader.offset;
-  const isStandard =
-    maxDimensions.length === 0 ||
-    (reader.readInt32() === maxDimensions.length &&
-      maxDimensions.every((maxLength) => isWithinLength(reader.readInt32(), maxLength)));
-  reader.offset = startOffset;
-  if (isStandard) return decodeMatrix(reader, decodeElement);
-
-  if (!maxDimensions.every((length) => reader.readInt32() === length)) {
-    throw new DecodingError(`matrix at offset ${startOffset} does not fit ${maxDimensions}`);
+  field: FieldLayout,
+  matrixFormat: MatrixFormat,
+): Variant {
+  const { name, builtInType, valueRank } = field;
+  const dimensionCount = matrixFormat === 'standard' ? reader.readInt32() : valueRank;
+  const arrayDimensions = reader.readElements(dimensionCount, () => reader.readUInt32());
+  const exceedsLayout = arrayDimensions.some(
+    (length, index) => length > (field.arrayDimensions[index] || Infinity),
+  );
+  if (exceedsLayout || (dimensionCount > 0 && dimensionCount !== valueRank)) {
+    throw new DecodingError(`dimensions ${arrayDimensions} do not fit the layout of field ${name}`);
   }
-  const elements = reader.readElements(multiplyLengths(maxDimensions), decodeElement);
-  return { elements, arrayDimensions: maxDimensions };
+  const elementCount = multiplyLengths(arrayDimensions);
+  const value = reader.readElements(elementCount, () => decodePaddedScalar(reader, field));
+  if (reader.readBytes(getPaddingByteLength(field, elementCount)).some((byte) => byte !== 0)) {
+    throw new DecodingError(`padding of field ${name} is not zero`);
+  }
+  return elementCount > 0 ? { builtInType, value, arrayDimensions } : { builtInType, value };
 }
 
-function isWithinLength(length: number, maxLength: number): boolean {
-  return maxLength === 0 || (length > 0 && length <= maxLength);
+function isPaddedString({ builtInType, maxStringLength }: FieldLayout): boolean {
+  const isString = builtInType === BuiltInType.String || builtInType === BuiltInType.ByteString;
+  return isString && maxStringLength > 0;
+}
+
+/** Returns 0 when the length varies. */
+function getElementByteLength(field: FieldLayout): number {
+  return isPaddedString(field)
+    ? LENGTH_PREFIX_BYTE_LENGTH + field.maxStringLength
+    : (FIXED_BYTE_LENGTHS[field.builtInType] ?? 0);
+}
+
+function getPaddingByteLength(field: FieldLayout, elementCount: number): number {
+  const missingCount = Math.max(multiplyLengths(field.arrayDimensions) - elementCount, 0);
+  return missingCount * getElementByteLength(field);
 }
 
 function multiplyLengths(lengths: number[]): number {
-  return lengths.reduce((product, length) => product * length);
+  return lengths.length === 0 ? 0 : lengths.reduce((product, length) => product * length);
 }

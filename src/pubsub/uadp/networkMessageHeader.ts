@@ -25,6 +25,7 @@ const HAS_PROMOTED_FIELDS = 0x02;
 const MESSAGE_TYPE_MASK = 0x1c;
 const MESSAGE_TYPE_DATA = 0x00;
 const MESSAGE_TYPE_ANNOUNCEMENT = 0x08;
+const HAS_ACTION_HEADER = 0x20;
 
 // GroupFlags
 const HAS_WRITER_GROUP_ID = 0x01;
@@ -55,7 +56,7 @@ export interface NetworkMessageHeader {
 
 /**
  * Decodes the fields before the security header (OPC 10000-14 §7.2.4.4.2). Returns `null` for a
- * message that is addressed to publishers, such as a discovery probe.
+ * discovery probe or an Action, which carry no published data.
  */
 export function decodeNetworkMessageHeader(reader: BinaryReader): NetworkMessageHeader | null {
   const flags = reader.readByte();
@@ -66,6 +67,7 @@ export function decodeNetworkMessageHeader(reader: BinaryReader): NetworkMessage
   const flags2 = flags1 & HAS_EXTENDED_FLAGS_2 ? reader.readByte() : 0;
   const isAnnouncement = (flags2 & MESSAGE_TYPE_MASK) === MESSAGE_TYPE_ANNOUNCEMENT;
   if (!isAnnouncement && (flags2 & MESSAGE_TYPE_MASK) !== MESSAGE_TYPE_DATA) return null;
+  if (flags2 & HAS_ACTION_HEADER) return null;
   const isChunk = (flags2 & IS_CHUNK) !== 0;
 
   const publisherId = flags & HAS_PUBLISHER_ID ? decodePublisherId(reader, flags1) : null;

@@ -122,7 +122,7 @@ export interface PubSubState {
   statistics: ReadonlyMap<string, SourceStatistics>;
   /** By source id. */
   writers: ReadonlyMap<string, readonly DiscoveredWriter[]>;
-  /** By `DiscoveredField.key`, and also by record id. */
+  /** By `DiscoveredField.key` and by record id. Store updates mutate it, so select an entry. */
   liveFields: ReadonlyMap<string, LiveField>;
   /** Recent values by record id, oldest first. */
   trends: ReadonlyMap<string, readonly number[]>;

@@ -27,6 +27,14 @@ it.each([
   expect(fields).toMatchObject([{ id: 'field-1', ...expectedRecord }]);
 });
 
+it('moves a record to the row of its name when a deleted layout is entered again', () => {
+  const rows = [createRow('Flow', null), createRow('Temp', null)];
+
+  const { fields } = saveLayout(document, createUdpSource(), undefined, { ...address, rows });
+
+  expect(fields).toMatchObject([{ name: 'Temp', payloadKey: 1 }]);
+});
+
 it('refuses a second layout for one writer', () => {
   const form = { ...address, rows: [createRow('Flow', null)] };
 

@@ -37,8 +37,8 @@ export function deleteLayout(
 }
 
 /**
- * Adds a layout or replaces `storedLayout`. The field records of a replaced layout follow their
- * rows, so that inserting a row moves no widget or threshold to another value.
+ * Adds a layout or replaces `storedLayout`. Field records follow their rows, or in a new layout
+ * their names, so that inserting a row moves no widget or threshold to another value.
  */
 export function saveLayout(
   document: WorkspaceDocument,
@@ -53,22 +53,27 @@ export function saveLayout(
   }
   const layouts = [...(source.layouts ?? []).filter((other) => other !== storedLayout), layout];
   const updated = { ...document, sources: updateRecord(document.sources, source.id, { layouts }) };
-  if (!storedLayout) return updated;
 
   const { publisherId, writerGroupId, dataSetWriterId, majorVersion } = layout;
-  return updateWriterFields(updated, { ...storedLayout, sourceId: source.id }, (record) => {
-    const { payloadKey, name } = record;
-    if (typeof payloadKey !== 'number' || record.metadataName !== undefined) return {};
-    const row = rows.find(({ storedIndex }) => storedIndex === payloadKey);
-    if (!row) return { payloadKey: null };
-    const hasLayoutName = name === storedLayout.fields[payloadKey]?.name;
-    return {
-      publisherId,
-      writerGroupId,
-      dataSetWriterId,
-      majorVersion,
-      payloadKey: rows.indexOf(row),
-      name: hasLayoutName ? row.field.name : name,
-    };
-  });
+  return updateWriterFields(
+    updated,
+    { ...(storedLayout ?? layout), sourceId: source.id },
+    (record) => {
+      const { payloadKey, name } = record;
+      if (typeof payloadKey !== 'number' || record.metadataName !== undefined) return {};
+      const row = rows.find(({ storedIndex, field }) =>
+        storedLayout ? storedIndex === payloadKey : field.name === name,
+      );
+      if (!row) return storedLayout ? { payloadKey: null } : {};
+      const hasLayoutName = name === storedLayout?.fields[payloadKey]?.name;
+      return {
+        publisherId,
+        writerGroupId,
+        dataSetWriterId,
+        majorVersion,
+        payloadKey: rows.indexOf(row),
+        name: hasLayoutName ? row.field.name : name,
+      };
+    },
+  );
 }

@@ -4,20 +4,19 @@ import {
   type PayloadKey,
   type WriterAddress,
 } from '@/models/pubsub/fieldAddress';
+import type { PubSubField } from '@/models/records/pubSub';
 import { BuiltInType, type DataValue, type StatusCode } from '@/opcua/builtInTypes';
 import { isGoodStatus } from '@/opcua/statusCodes';
 import type { DataSetField, DataSetLayout, DataSetMessage } from '@/pubsub/messages';
-import { type SequenceOutcome, SequenceTracker } from '@/pubsub/SequenceTracker';
-import { type LiveField, WAITING_FIELD } from '@/stores/pubSubStore';
 
 import { type FieldMonitor, isNumericValue } from './FieldMonitor';
-import { ReceivedField } from './ReceivedField';
-
-const MISSING_FIELD: LiveField = { ...WAITING_FIELD, isMissing: true };
+import { FrameTracker } from './FrameTracker';
+import { ReceivedField, STALE_TIMEOUT_MS } from './ReceivedField';
 
 /** What the readers of one source share. */
 export interface DataSetReaderHost {
   readonly sequenceNumberBitCount: 16 | 32;
+  readonly liveFields: { markChanged(field: ReceivedField): void; requestRebuild(): void };
   /** Returns false when the source has reached its field limit. */
   canAddField(): boolean;
   /** The list of fields, or a name or type in it, has changed. */
@@ -36,24 +35,25 @@ export class DataSetReader {
   networkMessageNumber = 1;
   isLayoutMissing = false;
 
-  private readonly sequenceTracker: SequenceTracker;
-  private readonly monitorsByPayloadKey = new Map<PayloadKey | null, FieldMonitor>();
+  private readonly frameTracker: FrameTracker;
+  private readonly monitorsByPayloadKey = new Map<PayloadKey | null, FieldMonitor[]>();
   private hasReceivedValues = false;
-  /** Whether every message since the last key frame has arrived. */
-  private isComplete = false;
-  private keyFrameAtMs = Infinity;
-  /** When a delta frame last confirmed the fields that it did not carry. */
-  private confirmedAtMs = -Infinity;
 
   constructor(
     readonly address: WriterAddress,
     private readonly host: DataSetReaderHost,
   ) {
-    this.sequenceTracker = new SequenceTracker(host.sequenceNumberBitCount);
+    this.frameTracker = new FrameTracker(host.sequenceNumberBitCount, {
+      onMessagesLost: (lostCount) => host.onMessagesLost(lostCount),
+      onFieldsConfirmed: (elapsedMs) => {
+        if (elapsedMs < STALE_TIMEOUT_MS) return;
+        this.fields.forEach((field) => host.liveFields.markChanged(field));
+      },
+    });
   }
 
   handleMessage(message: DataSetMessage, nowMs: number): void {
-    if (!this.trackSequence(message, nowMs)) return;
+    if (!this.frameTracker.trackMessage(message, nowMs)) return;
     this.hasReceivedValues = true;
     this.applyConfiguration(message);
 
@@ -63,7 +63,7 @@ export class DataSetReader {
       if (field === null) continue;
       field.receivedAtMs = nowMs;
       field.isLive = true;
-      field.monitor?.evaluateValue(field.dataValue);
+      field.checkThresholds();
     }
   }
 
@@ -76,78 +76,43 @@ export class DataSetReader {
   }
 
   markStale(): void {
-    this.isComplete = false;
-    this.sequenceTracker.reset();
+    this.frameTracker.reset();
     this.fields.forEach((field) => (field.isLive = false));
+    this.host.liveFields.requestRebuild();
   }
 
+  /** New thresholds apply at once to live values, and to stale fields with their next value. */
   setMonitors(monitors: readonly FieldMonitor[]): void {
     this.monitors = monitors;
     this.monitorsByPayloadKey.clear();
     for (const monitor of monitors) {
-      if (!this.hasOutdatedIndex(monitor))
-        this.monitorsByPayloadKey.set(monitor.record.payloadKey, monitor);
+      if (this.hasOutdatedIndex(monitor.record)) continue;
+      const { payloadKey } = monitor.record;
+      this.monitorsByPayloadKey.set(payloadKey, [...this.getMonitors(payloadKey), monitor]);
     }
+    const nowMs = performance.now();
     this.fields.forEach((field) => {
-      field.monitor = this.monitorsByPayloadKey.get(field.payloadKey) ?? null;
-      if (field.receivedAtMs !== null) field.monitor?.evaluateValue(field.dataValue);
+      field.monitors = this.getMonitors(field.payloadKey);
+      if (nowMs < field.getExpiryTimeMs()) field.checkThresholds();
     });
+    this.host.liveFields.requestRebuild();
   }
 
   /** A name survives a version change, but an index may then denote another field. */
-  hasOutdatedIndex({ record }: FieldMonitor): boolean {
+  hasOutdatedIndex(record: PubSubField): boolean {
     return (
       typeof record.payloadKey === 'number' &&
       areVersionsDifferent(record.majorVersion, this.majorVersion)
     );
   }
 
-  /** Adds the state of each field to `liveFields`, by field key and by record id. */
-  collectLiveFields(nowMs: number, liveFields: Map<string, LiveField>): void {
-    for (const { record } of this.monitors) {
-      const isMissing =
-        record.payloadKey === null || areVersionsDifferent(record.majorVersion, this.majorVersion);
-      liveFields.set(record.id, isMissing ? MISSING_FIELD : WAITING_FIELD);
-    }
-    this.fields.forEach((field) => {
-      const snapshot = field.updateSnapshot(nowMs, this.getRefreshTimeMs(field));
-      liveFields.set(field.key, snapshot);
-      if (field.monitor) liveFields.set(field.monitor.record.id, snapshot);
-    });
+  /** Whether a record without a value is missing from the DataSet rather than not yet received. */
+  isRecordOutdated({ payloadKey, majorVersion }: PubSubField): boolean {
+    return payloadKey === null || areVersionsDifferent(majorVersion, this.majorVersion);
   }
 
-  private getRefreshTimeMs({ receivedAtMs }: ReceivedField): number | null {
-    const isConfirmable = receivedAtMs !== null && receivedAtMs >= this.keyFrameAtMs;
-    return isConfirmable ? Math.max(receivedAtMs, this.confirmedAtMs) : receivedAtMs;
-  }
-
-  /** Returns whether `message` carries values that are newer than the current ones. */
-  private trackSequence(message: DataSetMessage, nowMs: number): boolean {
-    const { messageType, sequenceNumber } = message;
-    if (messageType === 'keepAlive') {
-      this.applySequenceOutcome(this.sequenceTracker.trackKeepAlive(sequenceNumber, nowMs));
-      return false;
-    }
-    // A JSON keep-alive without MessageType looks like this, and its number is not consumed.
-    if (messageType === 'keyFrame' && message.fields.length === 0 && !message.isLayoutMissing) {
-      return false;
-    }
-    const outcome = this.sequenceTracker.trackMessage(sequenceNumber, nowMs);
-    this.applySequenceOutcome(outcome);
-    if (!outcome.isAccepted) return false;
-
-    if (messageType === 'keyFrame') {
-      this.isComplete = true;
-      this.keyFrameAtMs = nowMs;
-    } else if (messageType === 'deltaFrame' && this.isComplete) {
-      this.confirmedAtMs = nowMs;
-    }
-    return true;
-  }
-
-  private applySequenceOutcome({ isAccepted, isContiguous, lostCount }: SequenceOutcome): void {
-    if (isAccepted && !isContiguous) this.isComplete = false;
-    if (lostCount > 0) this.host.onMessagesLost(lostCount);
+  private getMonitors(payloadKey: PayloadKey | null): FieldMonitor[] {
+    return this.monitorsByPayloadKey.get(payloadKey) ?? [];
   }
 
   private applyConfiguration(message: DataSetMessage): void {
@@ -186,6 +151,7 @@ export class DataSetReader {
     if (field === null) return null;
 
     field.dataValue = dataValue;
+    this.host.liveFields.markChanged(field);
     if (dataValue.builtInType !== field.builtInType && dataValue.builtInType !== BuiltInType.Null) {
       field.builtInType = dataValue.builtInType;
       field.isNumeric = isNumericValue(dataValue);
@@ -199,15 +165,16 @@ export class DataSetReader {
     payloadKey: PayloadKey,
     { displayName, dataValue }: DataSetField,
   ): ReceivedField | null {
-    const monitor = this.monitorsByPayloadKey.get(payloadKey) ?? null;
-    if (monitor === null && !this.host.canAddField()) return null;
+    const monitors = this.getMonitors(payloadKey);
+    if (monitors.length === 0 && !this.host.canAddField()) return null;
     const field = new ReceivedField(
       getFieldKey(this.address, payloadKey),
       payloadKey,
       displayName,
       dataValue,
+      this.frameTracker,
     );
-    field.monitor = monitor;
+    field.monitors = monitors;
     this.fields.set(payloadKey, field);
     this.host.onStructureChanged(1);
     return field;

@@ -21,6 +21,7 @@ export class FieldMonitor {
   private lastValidValue: number | bigint | null = null;
   private isLatestValueValid = false;
   private isFloat = false;
+  private hasNewThresholds = false;
   private floatThresholds: Thresholds;
 
   constructor(
@@ -34,23 +35,18 @@ export class FieldMonitor {
     const { value, statusCode } = dataValue;
     this.isLatestValueValid =
       isNumericValue(dataValue) && !isBadStatus(statusCode) && !Number.isNaN(value);
-    if (!this.isLatestValueValid) return;
-
-    const number = typeof value === 'boolean' ? Number(value) : (value as number | bigint);
-    this.lastValidValue = number;
-    this.isFloat = dataValue.builtInType === BuiltInType.Float;
-    this.updateAlarmState(this.alarmState, number);
+    if (this.isLatestValueValid) {
+      this.lastValidValue = typeof value === 'boolean' ? Number(value) : (value as number | bigint);
+      this.isFloat = dataValue.builtInType === BuiltInType.Float;
+    }
+    if (this.lastValidValue !== null) this.updateAlarmState(this.lastValidValue);
   }
 
-  /** New thresholds apply to the latest value at once, and without the old hysteresis. */
   setRecord(record: PubSubField): void {
     const { lowAlarm, highAlarm } = this.record;
+    this.hasNewThresholds ||= record.lowAlarm !== lowAlarm || record.highAlarm !== highAlarm;
     this.record = record;
     this.floatThresholds = roundThresholdsToFloat(record);
-    const hasNewThresholds = record.lowAlarm !== lowAlarm || record.highAlarm !== highAlarm;
-    if (hasNewThresholds && this.lastValidValue !== null) {
-      this.updateAlarmState('normal', this.lastValidValue);
-    }
   }
 
   sampleTrend(): void {
@@ -62,8 +58,11 @@ export class FieldMonitor {
     }
   }
 
-  private updateAlarmState(initialState: AlarmState, value: number | bigint): void {
+  private updateAlarmState(value: number | bigint): void {
     const thresholds = this.isFloat ? this.floatThresholds : this.record;
+    // The hysteresis of the previous thresholds does not carry over.
+    const initialState = this.hasNewThresholds ? 'normal' : this.alarmState;
+    this.hasNewThresholds = false;
     const alarmState = getNextAlarmState(initialState, value, thresholds);
     if (alarmState === this.alarmState) return;
     this.alarmState = alarmState;

@@ -10,6 +10,7 @@ import {
   SCALAR_VALUE_RANK,
   type WriterGroupAddress,
 } from '@/pubsub/messages';
+import { getDataTopics } from '@/pubsub/mqttTopics';
 
 /** Above `MAX_FIELD_COUNT`, because a broker also retains the metadata of writers that are gone. */
 const MAX_METADATA_FIELD_COUNT = 10 * MAX_FIELD_COUNT;
@@ -28,19 +29,28 @@ function convertLayout({ majorVersion, configuredSize, fields }: RawDataLayout):
   };
 }
 
+interface MetadataEntry {
+  keys: string[];
+  origin: string;
+  metadata: DataSetMetadata;
+}
+
 /** Writer ids are unique within a publisher, and metadata names no writer group. */
 function getMetadataKey(publisherId: string, dataSetWriterId: DataSetWriterId | null): string {
-  // A topic that replaces the PublisherId differs between data and metadata in this level only.
-  return JSON.stringify([publisherId.replace('/metadata/', '/data/'), dataSetWriterId]);
+  return JSON.stringify([publisherId, dataSetWriterId]);
+}
+
+/** The keys that find metadata for messages that leave the publisher or writer to their topic. */
+function getTopicKeys(metadataTopic: string, dataSetWriterId: DataSetWriterId): string[] {
+  const topics = getDataTopics(metadataTopic);
+  return topics ? [getMetadataKey(topics.groupTopic, dataSetWriterId), topics.writerTopic] : [];
 }
 
 /** The layouts of one source: received metadata first, then what the user entered. */
 export class LayoutCatalog implements LayoutProvider {
   private readonly userLayouts: { record: RawDataLayout; layout: DataSetLayout }[];
-  private readonly metadataEntries = new Map<
-    string,
-    { origin: string; metadata: DataSetMetadata }
-  >();
+  /** Holds each entry under all of its `keys`. */
+  private readonly metadataEntries = new Map<string, MetadataEntry>();
   private metadataFieldCount = 0;
 
   constructor(records: readonly RawDataLayout[]) {
@@ -54,7 +64,9 @@ export class LayoutCatalog implements LayoutProvider {
     dataSetWriterId: DataSetWriterId | null,
     majorVersion: number | null,
   ): DataSetLayout | null {
-    const entry = this.metadataEntries.get(getMetadataKey(group.publisherId, dataSetWriterId));
+    const entry =
+      this.metadataEntries.get(getMetadataKey(group.publisherId, dataSetWriterId)) ??
+      this.metadataEntries.get(group.origin);
     if (entry && !areVersionsDifferent(entry.metadata.majorVersion, majorVersion)) {
       return entry.metadata;
     }
@@ -82,10 +94,16 @@ export class LayoutCatalog implements LayoutProvider {
     const previousMetadata = this.metadataEntries.get(key)?.metadata;
     if (JSON.stringify(previousMetadata) === JSON.stringify(metadata)) return true;
 
-    this.deleteMetadata(key);
-    if (this.metadataFieldCount + this.metadataEntries.size > MAX_METADATA_FIELD_COUNT)
+    const entry = {
+      keys: [key, ...getTopicKeys(origin, metadata.dataSetWriterId)],
+      origin,
+      metadata,
+    };
+    entry.keys.forEach((entryKey) => this.deleteMetadata(entryKey));
+    if (this.metadataFieldCount + this.metadataEntries.size > MAX_METADATA_FIELD_COUNT) {
       return false;
-    this.metadataEntries.set(key, { origin, metadata });
+    }
+    entry.keys.forEach((entryKey) => this.metadataEntries.set(entryKey, entry));
     this.metadataFieldCount += metadata.fields.length;
     return true;
   }
@@ -98,8 +116,10 @@ export class LayoutCatalog implements LayoutProvider {
   }
 
   private deleteMetadata(key: string): void {
-    this.metadataFieldCount -= this.metadataEntries.get(key)?.metadata.fields.length ?? 0;
-    this.metadataEntries.delete(key);
+    const entry = this.metadataEntries.get(key);
+    if (!entry) return;
+    this.metadataFieldCount -= entry.metadata.fields.length;
+    entry.keys.forEach((entryKey) => this.metadataEntries.delete(entryKey));
   }
 }
 

@@ -7,7 +7,8 @@ import type { DataSetLayout } from '@/pubsub/messages';
 import { createPubSubStore, type DiscoveredField } from '@/stores/pubSubStore';
 
 import { AlarmLog } from './AlarmLog';
-import { createSnapshot } from './createSnapshot';
+import { collectTrends, createSnapshot } from './createSnapshot';
+import { LiveFieldTable } from './LiveFieldTable';
 import { ProcessingBudget } from './ProcessingBudget';
 import type { PubSubContext } from './PubSubContext';
 import { updateSource } from './sourceSecrets';
@@ -36,6 +37,10 @@ export class PubSubReceiver {
   private readonly sessions = new Map<string, SourceSession>();
   /** Whether each source should run, by its id. Absent until a screen or the user decides. */
   private readonly isStartedById = new Map<string, boolean>();
+  private readonly liveFields = new LiveFieldTable(() =>
+    [...this.sessions.values()].flatMap(({ reader }) => reader.listReaders()),
+  );
+  private trends = this.store.getState().trends;
   private document: WorkspaceDocument | null = null;
   private updateTimer: ReturnType<typeof setInterval> | null = null;
   private intervalCount = 0;
@@ -123,6 +128,8 @@ export class PubSubReceiver {
         fields.filter(({ sourceId }) => sourceId === source.id),
       );
     }
+    this.liveFields.requestRebuild();
+    this.trends = collectTrends(this.trends, this.sessions.values());
     this.updateStore();
   }
 
@@ -140,6 +147,7 @@ export class PubSubReceiver {
       ...this.context,
       crypto: this.context.platform.crypto,
       alarmLog: this.alarmLog,
+      liveFields: this.liveFields,
       processingBudget: this.processingBudget,
       onStatusChanged: () => this.handleStatusChange(),
       onMetadataApplied: (address, metadata) => this.remapRecords(source, address, metadata),
@@ -214,22 +222,16 @@ export class PubSubReceiver {
 
   private sampleSessions(): void {
     const nowMs = performance.now();
-    const { liveFields } = this.store.getState();
     for (const session of this.sessions.values()) {
-      session.rejoinIfSilent(nowMs);
-      if (!session.isOpen) continue;
-      session.reader.counters.sampleRate(nowMs);
-      session.reader.monitors.forEach((monitor, fieldId) => {
-        const liveField = liveFields.get(fieldId);
-        if (liveField?.dataValue && !liveField.isStale) monitor.sampleTrend();
-      });
+      session.rejoinAfterTimeout(nowMs);
+      if (session.isOpen) session.reader.takeSamples(nowMs);
     }
+    this.trends = collectTrends(this.trends, this.sessions.values());
   }
 
   private updateStore(): void {
-    const sessions = [...this.sessions.values()];
-    this.store.setState((state) =>
-      createSnapshot(state, sessions, this.alarmLog, performance.now()),
-    );
+    const { liveFields, trends, alarmLog } = this;
+    const inputs = { sessions: [...this.sessions.values()], liveFields, trends, alarmLog };
+    this.store.setState((state) => createSnapshot(state, inputs, performance.now()));
   }
 }

@@ -1,22 +1,12 @@
 import type { PayloadKey } from '@/models/pubsub/fieldAddress';
-import { areValuesEqual } from '@/models/values/areValuesEqual';
 import { BuiltInType, type BuiltInTypeId, type DataValue } from '@/opcua/builtInTypes';
-import { type LiveField, WAITING_FIELD } from '@/stores/pubSubStore';
 
 import type { FieldMonitor } from './FieldMonitor';
+import type { FrameTracker } from './FrameTracker';
 
 export const STALE_TIMEOUT_MS = 10_000;
 
-function isSameValue(left: DataValue | null, right: DataValue): boolean {
-  return (
-    left !== null &&
-    areValuesEqual(left.value, right.value) &&
-    left.statusCode === right.statusCode &&
-    left.builtInType === right.builtInType
-  );
-}
-
-/** The latest value of one field. Each message mutates it; the store receives `snapshot`. */
+/** The latest value of one field. Each message mutates it. */
 export class ReceivedField {
   /** The type of the latest value that had one. */
   builtInType: BuiltInTypeId = BuiltInType.Null;
@@ -25,31 +15,36 @@ export class ReceivedField {
   receivedAtMs: number | null = null;
   /** False from the moment that the source stops receiving until the next value. */
   isLive = false;
-  monitor: FieldMonitor | null = null;
-  snapshot: LiveField = WAITING_FIELD;
+  /** Whether the field is queued for the next store update. */
+  isChanged = false;
+  /** One for each record. Remapping can move an older record to a field that already has one. */
+  monitors: readonly FieldMonitor[] = [];
 
   constructor(
     readonly key: string,
     readonly payloadKey: PayloadKey,
     readonly displayName: string | undefined,
     public dataValue: DataValue,
+    private readonly frameTracker: FrameTracker,
   ) {}
 
-  /** `refreshedAtMs` is when the value was last received, or confirmed by a delta frame. */
-  updateSnapshot(nowMs: number, refreshedAtMs: number | null): LiveField {
-    const { snapshot, dataValue } = this;
-    const isStale =
-      !this.isLive || refreshedAtMs === null || nowMs - refreshedAtMs >= STALE_TIMEOUT_MS;
-    const lastReceivedAtMs = isStale ? refreshedAtMs : null;
-    const alarmState = this.monitor?.alarmState ?? 'normal';
-    if (
-      isStale !== snapshot.isStale ||
-      lastReceivedAtMs !== snapshot.lastReceivedAtMs ||
-      alarmState !== snapshot.alarmState ||
-      !isSameValue(snapshot.dataValue, dataValue)
-    ) {
-      this.snapshot = { dataValue, alarmState, isStale, lastReceivedAtMs, isMissing: false };
+  checkThresholds(): void {
+    // An interpreter allocates an iterator for `for...of`, and this runs for every received value.
+    for (let index = 0; index < this.monitors.length; index++) {
+      this.monitors[index]?.evaluateValue(this.dataValue);
     }
-    return this.snapshot;
+  }
+
+  /** Returns when the value was last received, or confirmed by a delta frame. */
+  getRefreshTimeMs(): number | null {
+    return this.receivedAtMs === null
+      ? null
+      : this.frameTracker.getRefreshTimeMs(this.receivedAtMs);
+  }
+
+  /** Returns the time from which the value is stale. */
+  getExpiryTimeMs(): number {
+    const refreshTimeMs = this.getRefreshTimeMs();
+    return this.isLive && refreshTimeMs !== null ? refreshTimeMs + STALE_TIMEOUT_MS : -Infinity;
   }
 }

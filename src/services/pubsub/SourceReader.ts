@@ -12,18 +12,20 @@ import {
 import type { ReceivedMessage } from '@/pubsub/PubSubTransport';
 import type { MessageSecurity } from '@/pubsub/uadp/messageSecurity';
 import { UadpDecoder } from '@/pubsub/uadp/UadpDecoder';
-import type { DiscoveredWriter, LiveField } from '@/stores/pubSubStore';
+import type { DiscoveredWriter } from '@/stores/pubSubStore';
 
 import type { AlarmLog } from './AlarmLog';
 import { DataSetReader, type DataSetReaderHost } from './DataSetReader';
 import { compareWriters, describeWriter } from './describeWriter';
 import { FieldMonitor } from './FieldMonitor';
 import { LayoutCatalog } from './LayoutCatalog';
+import type { LiveFieldTable } from './LiveFieldTable';
 import { SourceCounters } from './SourceCounters';
 
 export interface SourceReaderContext {
   crypto: CryptoProvider;
   alarmLog: AlarmLog;
+  liveFields: LiveFieldTable;
   /** Called when UADP data starts to follow `metadata`, before its values are stored. */
   onMetadataApplied(address: WriterAddress, metadata: DataSetLayout): void;
 }
@@ -31,6 +33,7 @@ export interface SourceReaderContext {
 /** Decodes the messages of one source, and routes each DataSetMessage to its writer's reader. */
 export class SourceReader implements DataSetReaderHost {
   readonly sequenceNumberBitCount: 16 | 32;
+  readonly liveFields: LiveFieldTable;
   readonly security: MessageSecurity;
   readonly counters = new SourceCounters();
   /** By record id. */
@@ -48,6 +51,7 @@ export class SourceReader implements DataSetReaderHost {
   ) {
     const isUadp = source.encoding === 'uadp';
     this.sequenceNumberBitCount = isUadp ? 16 : 32;
+    this.liveFields = context.liveFields;
     this.security = { crypto: context.crypto, keys: null };
     this.layouts = new LayoutCatalog((isUadp && source.layouts) || []);
     this.decoder = isUadp
@@ -89,8 +93,17 @@ export class SourceReader implements DataSetReaderHost {
     this.readers.forEach((reader) => reader.markStale());
   }
 
-  collectLiveFields(nowMs: number, liveFields: Map<string, LiveField>): void {
-    this.readers.forEach((reader) => reader.collectLiveFields(nowMs, liveFields));
+  /** Samples the message rate, and the trend of each live record. */
+  takeSamples(nowMs: number): void {
+    this.counters.sampleRate(nowMs);
+    this.monitors.forEach((monitor, fieldId) => {
+      const liveField = this.liveFields.entries.get(fieldId);
+      if (liveField?.dataValue && !liveField.isStale) monitor.sampleTrend();
+    });
+  }
+
+  listReaders(): DataSetReader[] {
+    return [...this.readers.values()];
   }
 
   /** Returns the same array until a field, name or type changes. */
@@ -138,12 +151,12 @@ export class SourceReader implements DataSetReaderHost {
     const publisherId = networkMessage.publisherId ?? origin;
     if (metadata) this.checkLimit(this.layouts.setMetadata(publisherId, origin, metadata));
 
-    networkMessage.dataSetMessages.forEach((message, position) => {
+    networkMessage.dataSetMessages.forEach((message, messageIndex) => {
       if (!message.isValid) return;
       const dataSetWriterId =
         message.dataSetWriterId ??
         message.dataSetWriterName ??
-        this.getPositionalWriterId(networkMessageNumber, position);
+        this.createWriterId(networkMessage, messageIndex, origin);
       const reader = this.findReader({
         sourceId: this.source.id,
         publisherId,
@@ -157,10 +170,17 @@ export class SourceReader implements DataSetReaderHost {
     });
   }
 
-  /** Without writer ids, only its position tells one UADP DataSetMessage from the next. */
-  private getPositionalWriterId(networkMessageNumber: number, position: number): string | null {
-    const isFirst = networkMessageNumber === 1 && position === 0;
-    return isFirst ? null : `${networkMessageNumber}.${position + 1}`;
+  /** Only its MQTT topic and its index identify a writer that sends no id or name. */
+  private createWriterId(
+    { publisherId, networkMessageNumber }: NetworkMessage,
+    messageIndex: number,
+    origin: string,
+  ): string | null {
+    // Without a PublisherId, the topic already identifies the publisher.
+    const parts = this.source.transport === 'mqtt' && publisherId !== null ? [origin] : [];
+    const isFirst = networkMessageNumber === 1 && messageIndex === 0;
+    if (!isFirst) parts.push(`${networkMessageNumber}.${messageIndex + 1}`);
+    return parts.length > 0 ? parts.join(' ') : null;
   }
 
   private findReader(address: WriterAddress): DataSetReader | null {

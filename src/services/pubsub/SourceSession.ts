@@ -46,7 +46,7 @@ export class SourceSession {
   }
 
   /** Replugging between two polls of the interface list ends a group membership unnoticed. */
-  rejoinIfSilent(nowMs: number): void {
+  rejoinAfterTimeout(nowMs: number): void {
     const { source } = this;
     const hasTimedOut = this.lastMessageAtMs !== null && !this.hasRecentMessage(nowMs);
     if (hasTimedOut && source.transport === 'udp' && isMulticastAddress(source.address)) {

@@ -24,7 +24,8 @@ function createRecordContent(
 }
 
 function describeReceivedField(reader: DataSetReader, field: ReceivedField): DiscoveredField {
-  const { key, builtInType, isNumeric, monitor } = field;
+  const { key, builtInType, isNumeric } = field;
+  const [monitor] = field.monitors;
   const record = monitor?.record ?? createRecordContent(reader, field);
   return {
     key,
@@ -49,11 +50,11 @@ function compareIndexes(
   return typeof left === 'number' && typeof right === 'number' ? left - right : 0;
 }
 
-/** Lists the received fields of `reader`, followed by the records that match none of them. */
+/** Lists the received fields of `reader`, followed by the remaining records. */
 export function describeWriter(reader: DataSetReader): DiscoveredWriter {
   const { address, majorVersion, networkMessageNumber, isLayoutMissing, monitors } = reader;
   const receivedFields = [...reader.fields.values()].sort(compareIndexes);
-  const boundMonitors = new Set(receivedFields.map(({ monitor }) => monitor));
+  const boundMonitors = new Set(receivedFields.map((field) => field.monitors[0]));
   return {
     key: getWriterKey(address),
     title: formatWriterTitle(address),
@@ -61,7 +62,7 @@ export function describeWriter(reader: DataSetReader): DiscoveredWriter {
     majorVersion,
     networkMessageNumber,
     isLayoutMissing,
-    hasOutdatedFields: monitors.some((monitor) => reader.hasOutdatedIndex(monitor)),
+    hasOutdatedFields: monitors.some(({ record }) => reader.hasOutdatedIndex(record)),
     fields: [
       ...receivedFields.map((field) => describeReceivedField(reader, field)),
       ...monitors.filter((monitor) => !boundMonitors.has(monitor)).map(describeUnreceivedField),

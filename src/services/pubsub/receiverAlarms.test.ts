@@ -86,6 +86,32 @@ it('applies a changed threshold to the current value at once', () => {
   expect(getAlarmState()).toBe('low');
 });
 
+describe('when a threshold is lowered below a stale value', () => {
+  beforeEach(() => {
+    harness.publishMessages(encodeDoubles([75]));
+    jest.advanceTimersByTime(10_000);
+    harness.updateDocument({ fields: [createFieldRecord({ highAlarm: 70 })] });
+  });
+
+  it('raises no alarm', () => {
+    expect(getAlarmLog()).toEqual([]);
+  });
+
+  it('raises the alarm with the next value', () => {
+    harness.publishMessages(encodeDoubles([76]));
+
+    expect(getAlarmLog()).toMatchObject([{ alarmState: 'high', value: 76 }]);
+  });
+});
+
+it('applies no hysteresis to a changed threshold', () => {
+  harness.publishMessages(encodeDoubles([85]));
+
+  harness.updateDocument({ fields: [createFieldRecord({ highAlarm: 85.1 })] });
+
+  expect(getAlarmState()).toBe('normal');
+});
+
 it('does not take a Float that reads 4.8 for above 4.8', () => {
   harness.updateDocument({ fields: [createFieldRecord({ highAlarm: 4.8 })] });
 

@@ -1,5 +1,6 @@
 import { MAX_FIELD_COUNT } from '@/pubsub/limits';
 
+import { ReceivedField } from './ReceivedField';
 import { createFieldRecord, encodeDoubles } from '../../../tests/support/pubSubFixtures';
 import { startFakeReceiver } from '../../../tests/support/startPubSubReceiver';
 
@@ -44,13 +45,24 @@ it('keeps the identity of everything but the changed field', () => {
   expect(harness.getLiveField('Field 2')).toBe(unchangedField);
 });
 
+it('visits only the changed field in a store update', () => {
+  harness.publishMessages(encodeDoubles([1, 2, 3]));
+  const getExpiryTimeMs = jest.spyOn(ReceivedField.prototype, 'getExpiryTimeMs');
+
+  harness.publishMessages(encodeDoubles([null, 20], { messageType: 'deltaFrame' }));
+  const visitedIndexes = getExpiryTimeMs.mock.contexts.map(({ payloadKey }) => payloadKey);
+  getExpiryTimeMs.mockRestore();
+
+  expect(visitedIndexes).toEqual([1]);
+});
+
 it('measures the message rate', () => {
   publishSteadily(100, 50);
 
   expect(harness.getStatistics().messagesPerSecond).toBe(20);
 });
 
-it('counts a malformed message and carries on', () => {
+it('counts a malformed message and decodes the next one', () => {
   harness.publishMessages(encodeDoubles([1]).subarray(0, -1), encodeDoubles([85]));
 
   expect(harness.getStatistics()).toMatchObject({
@@ -91,7 +103,7 @@ it('drops and counts messages once processing has used its share of a second', (
 describe('at the field limit', () => {
   const oversizedMessage = encodeDoubles(Array(MAX_FIELD_COUNT + 2).fill(1));
 
-  it('leaves out further fields and says so', () => {
+  it('omits further fields and reports the limit', () => {
     harness.publishMessages(oversizedMessage);
 
     expect([harness.listFields().length, harness.getStatistics().isFieldLimitReached]).toEqual([

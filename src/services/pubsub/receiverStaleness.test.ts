@@ -50,6 +50,23 @@ describe('after a key frame of two fields', () => {
     ).toEqual([1, 20]);
   });
 
+  it('refreshes stale fields by a delta frame that follows without a loss', () => {
+    jest.advanceTimersByTime(15_000);
+
+    harness.publishMessages(encodeDelta([10], 2));
+
+    expect(listStaleFlags()).toEqual([false, false]);
+  });
+
+  it('marks the fields stale 10 s after the last delta frame', () => {
+    jest.advanceTimersByTime(6_000);
+    harness.publishMessages(encodeDelta([10], 2));
+
+    jest.advanceTimersByTime(9_900);
+
+    expect(listStaleFlags()).toEqual([true, true]);
+  });
+
   it('counts a gap in the sequence without discarding the data', () => {
     harness.publishMessages(encodeDelta([10], 5));
 

@@ -16,7 +16,10 @@ async function storeSecurityKeys(
   return securityKeys ? storeSecret(platform, JSON.stringify(securityKeys)) : undefined;
 }
 
-/** An empty password is stored too, because a missing one makes the app ask for it. */
+/**
+ * An empty password keeps the stored one, which is never sent to another broker. For a new login it
+ * is stored too, because a missing one makes the app ask for it.
+ */
 async function storeLogin(
   { platform }: SaveContext,
   { connection, password }: SourceFormResult,
@@ -24,11 +27,11 @@ async function storeLogin(
 ): Promise<Pick<MqttSource, 'passwordRef' | 'allowUnencryptedPassword'>> {
   if (connection.transport !== 'mqtt' || connection.username === undefined) return {};
   const stored = storedSource?.transport === 'mqtt' ? storedSource : undefined;
-  const isSameBroker = stored?.brokerUrl === connection.brokerUrl;
+  const sameBroker = stored?.brokerUrl === connection.brokerUrl ? stored : undefined;
   const isPasswordKept = password === '' && stored?.username !== undefined;
   return {
-    passwordRef: isPasswordKept ? stored.passwordRef : await storeSecret(platform, password),
-    allowUnencryptedPassword: isSameBroker ? stored.allowUnencryptedPassword : undefined,
+    passwordRef: isPasswordKept ? sameBroker?.passwordRef : await storeSecret(platform, password),
+    allowUnencryptedPassword: sameBroker?.allowUnencryptedPassword,
   };
 }
 

@@ -4,11 +4,8 @@ import { useStore } from 'zustand';
 import type { ServerSession } from '@/models/connection/ServerSession';
 import type { RangeChoice } from '@/models/history/historyRange';
 import type { NodeChoice } from '@/models/nodes/NodeChoice';
-import {
-  HistoryReader,
-  type HistoryState,
-  INITIAL_HISTORY_STATE,
-} from '@/services/history/HistoryReader';
+import { HistoryReader } from '@/services/history/HistoryReader';
+import { type HistoryState, INITIAL_HISTORY_STATE } from '@/stores/historyStore';
 
 /**
  * Reads whenever `variable` or `rangeChoice` is a new object. A result outlives its session, and a

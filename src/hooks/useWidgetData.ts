@@ -3,9 +3,9 @@ import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
 import { getFillFractions, getScale, type Scale } from '@/models/dashboards/widgetScale';
-import { getPlottedValue } from '@/models/dashboards/widgetValue';
 import type { Thresholds } from '@/models/records/common';
 import type { Widget } from '@/models/records/dashboard';
+import { getPlottedValue } from '@/models/values/numericTypes';
 import {
   getWidgetStatus,
   type NodeWidgetStore,

@@ -12,7 +12,7 @@ import { useServerSession } from '@/hooks/useServerSession';
 import { formatCount } from '@/lib/formatCount';
 import { describeFailedRead, describeMissingHistory } from '@/models/history/describeHistory';
 import type { TimeRange } from '@/models/history/historyRange';
-import type { HistoryState } from '@/services/history/HistoryReader';
+import type { HistoryState } from '@/stores/historyStore';
 
 import { HistoryTable } from './HistoryTable';
 import { type MissingHistoryRemedies, MissingHistoryState } from './MissingHistoryState';

@@ -55,13 +55,12 @@ export function NodeBrowserScreen({ serverId, targetTable }: NodeBrowserScreenPr
     else setSheet({ kind: 'tableChoice', selection });
   }
 
-  async function showLocatedNode(node: BrowsedNode, nodeSession: ServerSession): Promise<void> {
+  function showLocatedNode(node: BrowsedNode, nodeSession: ServerSession): void {
     setSheet((current) =>
       current?.kind === 'goToNode' ? { kind: 'details', session: nodeSession, node } : current,
     );
     setFilterText(null);
-    await tree.expandAncestors(node);
-    setHighlightedNode(node);
+    void tree.expandAncestors(node).then(() => setHighlightedNode(node));
   }
 
   return (

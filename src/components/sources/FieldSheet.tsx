@@ -16,11 +16,8 @@ import { useServices } from '@/hooks/useServices';
 import { useUpdateWorkspace } from '@/hooks/useUpdateWorkspace';
 import { removeRecord, updateRecord } from '@/lib/records';
 import { formatWriterTitle } from '@/models/pubsub/fieldAddress';
-import {
-  createFieldFormSchema,
-  type FieldSettings,
-  formatOptionalDecimal,
-} from '@/models/pubsub/fieldForm';
+import { createFieldFormSchema, type FieldSettings } from '@/models/pubsub/fieldForm';
+import { formatOptionalDecimal } from '@/models/values/decimalInput';
 import { BuiltInType } from '@/opcua/builtInTypes';
 import type { DiscoveredField } from '@/stores/pubSubStore';
 
@@ -136,7 +133,11 @@ export function FieldSheet({ field, onClose }: FieldSheetProps): ReactElement {
         </View>
       )}
       <RemoveFieldButton field={field} onClose={onClose} />
-      <SheetActions label="Save" onPress={handleSubmit(saveSettings)} onCancel={onClose} />
+      <SheetActions
+        label="Save"
+        onPress={() => void handleSubmit(saveSettings)()}
+        onCancel={onClose}
+      />
     </Sheet>
   );
 }

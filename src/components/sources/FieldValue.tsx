@@ -2,7 +2,8 @@ import type { ReactElement } from 'react';
 
 import { Text, type TextColor } from '@/components/ui/Text';
 import { NO_VALUE_TEXT, summarizeValue } from '@/models/values/formatValue';
-import { BuiltInType, type DataValue } from '@/opcua/builtInTypes';
+import { isFloatingPoint } from '@/models/values/numericTypes';
+import type { DataValue } from '@/opcua/builtInTypes';
 import { isBadStatus } from '@/opcua/statusCodes';
 import type { LiveField } from '@/stores/pubSubStore';
 
@@ -13,9 +14,7 @@ function formatFieldValue(dataValue: DataValue | null): string {
   if (dataValue === null || isBadStatus(dataValue.statusCode)) return NO_VALUE_TEXT;
   const text = summarizeValue(dataValue);
   // Without the decimal, a measurement would jump sideways whenever it passes a whole number.
-  const isFloatingPoint =
-    dataValue.builtInType === BuiltInType.Float || dataValue.builtInType === BuiltInType.Double;
-  return isFloatingPoint && /^-?\d{1,4}$/.test(text) ? `${text}.0` : text;
+  return isFloatingPoint(dataValue) && /^-?\d{1,4}$/.test(text) ? `${text}.0` : text;
 }
 
 function getValueColor({ dataValue, isStale, alarmState }: LiveField): TextColor {

@@ -7,6 +7,7 @@ import { tv } from 'tailwind-variants';
 import { HapticPressable } from '@/components/ui/HapticPressable';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
+import { clamp } from '@/lib/clamp';
 import { formatCount } from '@/lib/formatCount';
 import {
   type ContainerNode,
@@ -42,7 +43,7 @@ interface FieldRowsProps<Node = FieldNode> {
 }
 
 function getIndentStyle(depth: number): ViewStyle {
-  return { paddingLeft: INDENT_WIDTH * Math.min(Math.max(depth, 1), MAX_INDENT_DEPTH) };
+  return { paddingLeft: INDENT_WIDTH * clamp(depth, 1, MAX_INDENT_DEPTH) };
 }
 
 function FieldName({ name }: { name: string }): ReactElement {

@@ -1,9 +1,9 @@
+import { createUniqueName } from '@/lib/createUniqueName';
 import { removeRecord, upsertRecord } from '@/lib/records';
 import { getNextSortIndex } from '@/lib/sortIndex';
 import { UserError } from '@/lib/UserError';
 import type { Dashboard, Frame, Widget, WidgetSettings } from '@/models/records/dashboard';
 import type { WorkspaceDocument } from '@/models/records/workspace';
-import { createUniqueName } from '@/models/workspaces/copyWorkspace';
 
 import { getDashboardWidgets, getFrameWidgets } from './dashboardQueries';
 import { getFrameLayout, resizeWidget } from './frameLayout';

@@ -1,11 +1,12 @@
 import { formatWriterTitle, getWriterKey } from '@/models/pubsub/fieldAddress';
 import type { PubSubField } from '@/models/records/pubSub';
+import { getPlottedValue, isFloatingPoint } from '@/models/values/numericTypes';
 import type { DataValue } from '@/opcua/builtInTypes';
 
 import type { DashboardTemplate, FrameTemplate, WidgetTemplate } from './dashboardEdits';
 import { listThresholds, suggestScale } from './widgetScale';
 import { DEFAULT_DECIMALS, DEFAULT_LOG_LABEL } from './widgetTypes';
-import { getPlottedValue, isFloatingPoint, suggestDecimals } from './widgetValue';
+import { suggestDecimals } from './widgetValue';
 
 interface SelectedField {
   record: PubSubField;

@@ -1,11 +1,6 @@
 import { z } from 'zod';
 
-import {
-  checkThresholdOrder,
-  createOptionalDecimalSchema,
-  formatOptionalDecimal,
-} from '@/models/pubsub/fieldForm';
-import { nameInputSchema, type Thresholds } from '@/models/records/common';
+import { checkThresholdOrder, nameInputSchema, type Thresholds } from '@/models/records/common';
 import {
   MAX_DECIMALS,
   type Widget,
@@ -13,6 +8,7 @@ import {
   type WidgetSettings,
 } from '@/models/records/dashboard';
 import { type PubSubField, pubSubFieldSchema } from '@/models/records/pubSub';
+import { createOptionalDecimalSchema, formatOptionalDecimal } from '@/models/values/decimalInput';
 
 import { suggestScale } from './widgetScale';
 import { DEFAULT_DECIMALS, isCompanionType } from './widgetTypes';

@@ -1,24 +1,12 @@
 import { type AlarmState, getNextAlarmState, roundThresholdsToFloat } from '@/models/alarmState';
 import type { Thresholds } from '@/models/records/common';
 import { summarizeValue } from '@/models/values/formatValue';
-import { getNumericValue } from '@/models/values/numericTypes';
+import { getNumericValue, getPlottedValue, isFloatingPoint } from '@/models/values/numericTypes';
 import { BuiltInType, type DataValue, type Variant } from '@/opcua/builtInTypes';
-import { isBadStatus } from '@/opcua/statusCodes';
 
 import { DEFAULT_DECIMALS } from './widgetTypes';
 
 const EXPONENTIAL_DECIMALS = 2;
-
-export function isFloatingPoint({ builtInType }: Pick<Variant, 'builtInType'>): boolean {
-  return builtInType === BuiltInType.Float || builtInType === BuiltInType.Double;
-}
-
-/** Returns the number to draw. A Boolean is 0 or 1; a Bad, absent or non-numeric value is NaN. */
-export function getPlottedValue(dataValue: DataValue | null | undefined): number {
-  if (!dataValue || isBadStatus(dataValue.statusCode)) return NaN;
-  if (typeof dataValue.value === 'boolean') return Number(dataValue.value);
-  return getNumericValue(dataValue) ?? NaN;
-}
 
 /** Like `getPlottedValue`, but a 64-bit integer stays exact. */
 export function getAlarmValue(dataValue: DataValue): number | bigint {

@@ -1,7 +1,6 @@
 import { clamp } from '@/lib/clamp';
-import { getNumericValue } from '@/models/values/numericTypes';
+import { getPlottedValue } from '@/models/values/numericTypes';
 import type { DataValue } from '@/opcua/builtInTypes';
-import { isBadStatus } from '@/opcua/statusCodes';
 
 import { getUnreadRange } from './describeHistory';
 import type { TimeRange } from './historyRange';
@@ -30,10 +29,8 @@ export interface HistorySeries {
   mean: number;
 }
 
-function getPlottedValue(dataValue: DataValue): number {
-  if (isBadStatus(dataValue.statusCode)) return NaN;
-  if (typeof dataValue.value === 'boolean') return Number(dataValue.value);
-  const value = getNumericValue(dataValue) ?? NaN;
+function getChartValue(dataValue: DataValue): number {
+  const value = getPlottedValue(dataValue);
   return Math.abs(value) <= MAX_PLOTTED_MAGNITUDE ? value : NaN;
 }
 
@@ -47,7 +44,7 @@ export function createHistorySeries(result: HistoryResult): HistorySeries | null
   const points: ChartPoint[] = [];
   for (const dataValue of result.values) {
     const timeMs = getSampleTimeMs(dataValue);
-    if (timeMs !== null) points.push({ timeMs, value: getPlottedValue(dataValue), dataValue });
+    if (timeMs !== null) points.push({ timeMs, value: getChartValue(dataValue), dataValue });
   }
   const plottedPoints = points.filter(({ value }) => !Number.isNaN(value));
   if (!plottedPoints[0]) return null;

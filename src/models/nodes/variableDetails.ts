@@ -1,3 +1,4 @@
+import { clamp } from '@/lib/clamp';
 import type { DataTypeInfo } from '@/opcua/dataTypes/dataTypeInfo';
 import type { Range } from '@/opcua/generated/types';
 
@@ -54,7 +55,7 @@ export function formatDataType({
   dataType,
   valueRank,
 }: Pick<VariableAttributes, 'dataType' | 'valueRank'>): string {
-  return dataType.name + '[]'.repeat(Math.min(Math.max(valueRank, 0), MAX_DISPLAYED_RANK));
+  return dataType.name + '[]'.repeat(clamp(valueRank, 0, MAX_DISPLAYED_RANK));
 }
 
 export function formatRange({ low, high }: Range): string {

@@ -47,3 +47,17 @@ export const thresholdsSchema = z.object({
   highAlarm: z.number().optional(),
 });
 export type Thresholds = z.infer<typeof thresholdsSchema>;
+
+/** A `superRefine` callback for any form with both thresholds. */
+export function checkThresholdOrder(
+  { lowAlarm = -Infinity, highAlarm = Infinity }: Thresholds,
+  context: z.RefinementCtx,
+): void {
+  if (lowAlarm >= highAlarm) {
+    context.addIssue({
+      code: 'custom',
+      path: ['highAlarm'],
+      message: 'Must be above the low alarm',
+    });
+  }
+}

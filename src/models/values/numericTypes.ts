@@ -1,4 +1,10 @@
-import { BuiltInType, type BuiltInTypeId, type Variant } from '@/opcua/builtInTypes';
+import {
+  BuiltInType,
+  type BuiltInTypeId,
+  type DataValue,
+  type Variant,
+} from '@/opcua/builtInTypes';
+import { isBadStatus } from '@/opcua/statusCodes';
 
 export interface IntegerRange {
   min: bigint;
@@ -21,6 +27,10 @@ export function isNumericType(builtInType: BuiltInTypeId): boolean {
   return builtInType >= BuiltInType.SByte && builtInType <= BuiltInType.Double;
 }
 
+export function isFloatingPoint({ builtInType }: Pick<Variant, 'builtInType'>): boolean {
+  return builtInType === BuiltInType.Float || builtInType === BuiltInType.Double;
+}
+
 /**
  * Returns a numeric scalar as a `number`, and `null` for any other value. A 64-bit integer may be
  * rounded, so use the result to draw or compare, never to display or write.
@@ -28,4 +38,11 @@ export function isNumericType(builtInType: BuiltInTypeId): boolean {
 export function getNumericValue({ builtInType, value }: Variant): number | null {
   if (typeof value === 'bigint') return Number(value);
   return typeof value === 'number' && isNumericType(builtInType) ? value : null;
+}
+
+/** Returns the number to draw. A Boolean is 0 or 1; a Bad, absent or non-numeric value is NaN. */
+export function getPlottedValue(dataValue: DataValue | null | undefined): number {
+  if (!dataValue || isBadStatus(dataValue.statusCode)) return NaN;
+  if (typeof dataValue.value === 'boolean') return Number(dataValue.value);
+  return getNumericValue(dataValue) ?? NaN;
 }

@@ -51,7 +51,7 @@ export class SessionRequestSender implements RequestSender {
       timeoutMs,
       getReceivedByteCount: () => channel.receivedByteCount,
       // Any answer proves the link, and `sendRequest` handles a lost session.
-      sendProbe: () => this.sendRequest(ReadService, PROBE_REQUEST).catch(() => {}),
+      sendProbe: () => void this.sendRequest(ReadService, PROBE_REQUEST).catch(() => {}),
       onTimeout: () =>
         channel.close(
           new ChannelError('timeout', `no bytes received within keepAliveTimeoutMs ${timeoutMs}`),

@@ -1,7 +1,7 @@
 import type { ServerSession } from '@/models/connection/ServerSession';
 import { BuiltInType, type NodeId, type QualifiedName } from '@/opcua/builtInTypes';
-import { AttributeId } from '@/opcua/serviceTypes';
 import { isBadStatus } from '@/opcua/statusCodes';
+import { readAttributes } from '@/services/nodes/readAttributes';
 import type { NodeSample } from '@/stores/nodeWidgetStore';
 
 import { findNodes, type RelativePath } from './findNodes';
@@ -61,9 +61,8 @@ export class StateMachine {
   /** A vendor's subtype has its own state nodes, which keep the standard BrowseNames. */
   private async readBrowseName(nodeId: NodeId): Promise<string | undefined> {
     if (!this.browseNames.has(nodeId)) {
-      const item = { nodeId, attributeId: AttributeId.BrowseName };
-      const [browseName] = await this.session.client.read([item]);
-      this.browseNames.set(nodeId, (browseName?.value as QualifiedName | null)?.name);
+      const [attributes] = await readAttributes(this.session.client, [nodeId], ['BrowseName']);
+      this.browseNames.set(nodeId, (attributes?.BrowseName.value as QualifiedName | null)?.name);
     }
     return this.browseNames.get(nodeId);
   }

@@ -9,7 +9,7 @@ import { browseTargets, findNodes } from './findNodes';
 import { getBuildingBlockPaths } from './machineryPaths';
 import { findNamespaceIndex, getSpecNodeId } from './namespaces';
 
-type BrowsedNode = Pick<Reference, 'nodeId' | 'nodeClass' | 'typeDefinitionId'>;
+type CandidateNode = Pick<Reference, 'nodeId' | 'nodeClass' | 'typeDefinitionId'>;
 
 /** The numeric identifiers of the types that mark equipment, in the namespace of each spec. */
 const MARKER_TYPE_IDS: Record<CompanionSpec, number[]> = {
@@ -107,7 +107,7 @@ async function findMachineryItems(
  */
 export async function detectCompanionSpecs(
   session: ServerSession,
-  nodes: readonly BrowsedNode[],
+  nodes: readonly CandidateNode[],
 ): Promise<Map<NodeId, CompanionSpec[]>> {
   const specsByNodeId = new Map<NodeId, CompanionSpec[]>();
   const objects = nodes.filter((node) => node.nodeClass === NodeClass.Object);

@@ -1,3 +1,5 @@
+import { millisecondsInHour } from 'date-fns/constants';
+
 import type { ServerSession } from '@/models/connection/ServerSession';
 import { BuiltInType, type DataValue, type NodeId } from '@/opcua/builtInTypes';
 import { StatusCodes } from '@/opcua/generated/StatusCodes';
@@ -8,8 +10,6 @@ import { formatDetail } from './formatDetail';
 import type { MachineReader } from './MachineReader';
 import { getBuildingBlockPaths, getStateMachinePaths } from './machineryPaths';
 import { findStateMachine, type StateTable } from './StateMachine';
-
-const HOUR_MS = 3_600_000;
 
 const ITEM_STATE_PATHS = getStateMachinePaths('machinery:MachineryItemState');
 const ITEM_STATES: StateTable = {
@@ -48,7 +48,7 @@ const ABSENT_STATE_VALUE: DataValue = {
 
 function formatHours(duration: DataValue | undefined): string | undefined {
   if (typeof duration?.value !== 'number' || isBadStatus(duration.statusCode)) return undefined;
-  return `${Math.floor(duration.value / HOUR_MS)} h`;
+  return `${Math.floor(duration.value / millisecondsInHour)} h`;
 }
 
 export async function createMachineryReader(

@@ -1,9 +1,10 @@
 import { shallow } from 'zustand/vanilla/shallow';
 
-import { evaluateAlarm, getAlarmValue, getPlottedValue } from '@/models/dashboards/widgetValue';
+import { evaluateAlarm, getAlarmValue } from '@/models/dashboards/widgetValue';
 import type { NodeWidget } from '@/models/records/dashboard';
 import { appendTrendSample } from '@/models/tags/tagReading';
 import { areValuesEqual } from '@/models/values/areValuesEqual';
+import { getPlottedValue } from '@/models/values/numericTypes';
 import {
   MISSING_READING,
   type NodeSample,

@@ -1,32 +1,13 @@
-import { createStore } from 'zustand/vanilla';
-
 import type { ServerSession } from '@/models/connection/ServerSession';
 import { describeRequestError } from '@/models/describeRequestError';
-import { type RangeChoice, resolveRange } from '@/models/history/historyRange';
+import { resolveRange } from '@/models/history/historyRange';
 import { type HistoryResult, MAX_HISTORY_VALUE_COUNT } from '@/models/history/historyResult';
-import type { NodeChoice } from '@/models/nodes/NodeChoice';
 import type { VariableDetails } from '@/models/nodes/variableDetails';
 import { ServiceError } from '@/opcua/errors';
 import type { HistoryOutcome, HistoryQuery } from '@/opcua/serviceTypes';
 import { resolveNodeChoice } from '@/services/nodes/nodeChoices';
 import { readVariableDetails } from '@/services/nodes/readVariableDetails';
-
-interface HistoryRequest {
-  variable: NodeChoice;
-  rangeChoice: RangeChoice;
-}
-
-export type HistoryState =
-  | { phase: 'reading'; valueCount: number; isCancelling: boolean }
-  | { phase: 'finished'; result: HistoryResult }
-  /** `cause` is text for users. */
-  | { phase: 'failed'; cause: string };
-
-export const INITIAL_HISTORY_STATE: HistoryState = {
-  phase: 'reading',
-  valueCount: 0,
-  isCancelling: false,
-};
+import { createHistoryStore, type HistoryRequest, type HistoryState } from '@/stores/historyStore';
 
 /** A server without the HistoryRead service refuses the request instead of the node. */
 function convertServiceError(error: unknown): HistoryOutcome {
@@ -51,10 +32,7 @@ async function readResult(
 
 /** Reads the history for one screen. A new read cancels the previous one and discards its result. */
 export class HistoryReader {
-  readonly store = createStore<{ request: HistoryRequest | null; state: HistoryState }>(() => ({
-    request: null,
-    state: INITIAL_HISTORY_STATE,
-  }));
+  readonly store = createHistoryStore();
   private controller = new AbortController();
 
   /** Never rejects. */

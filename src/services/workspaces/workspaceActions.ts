@@ -1,7 +1,8 @@
 import { createFileName } from '@/lib/createFileName';
+import { createUniqueName } from '@/lib/createUniqueName';
 import { UserError } from '@/lib/UserError';
 import type { WorkspaceDocument } from '@/models/records/workspace';
-import { copyWorkspace, createUniqueName } from '@/models/workspaces/copyWorkspace';
+import { copyWorkspace } from '@/models/workspaces/copyWorkspace';
 import { getSecretRefs, replaceSecretRefs } from '@/models/workspaces/secretRefs';
 import {
   formatWorkspaceFile,

@@ -69,7 +69,11 @@ export function WidgetForm({
         </View>
       </SheetScrollView>
       <View className="border-t border-border px-5 pt-3 pb-safe-offset-3">
-        <SheetActions label="Save" onPress={handleSubmit(onSubmit)} onCancel={onCancel} />
+        <SheetActions
+          label="Save"
+          onPress={() => void handleSubmit(onSubmit)()}
+          onCancel={onCancel}
+        />
       </View>
     </>
   );

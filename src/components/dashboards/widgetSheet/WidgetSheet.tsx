@@ -12,8 +12,8 @@ import {
   type WidgetFormValues,
 } from '@/models/dashboards/widgetForm';
 import { DEFAULT_DECIMALS } from '@/models/dashboards/widgetTypes';
-import { getPlottedValue } from '@/models/dashboards/widgetValue';
 import type { Frame, Widget, WidgetSettings } from '@/models/records/dashboard';
+import { getPlottedValue } from '@/models/values/numericTypes';
 
 import { WidgetForm } from './WidgetForm';
 

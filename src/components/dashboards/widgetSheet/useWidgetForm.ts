@@ -10,8 +10,9 @@ import {
   type WidgetFormValues,
 } from '@/models/dashboards/widgetForm';
 import { canShareBinding, DEFAULT_LOG_LABEL } from '@/models/dashboards/widgetTypes';
-import { getPlottedValue, suggestDecimals } from '@/models/dashboards/widgetValue';
+import { suggestDecimals } from '@/models/dashboards/widgetValue';
 import type { WidgetType } from '@/models/records/dashboard';
+import { getPlottedValue } from '@/models/values/numericTypes';
 import type { BindingChoice } from '@/services/dashboards/bindingChoices';
 
 type Form = UseFormReturn<WidgetFormValues, unknown, WidgetDraft>;

@@ -83,7 +83,7 @@ export function LayoutEditScreen({ source, writerKey }: LayoutEditScreenProps): 
           )}
         </ScreenHeader>
       }
-      footer={<Button label="Save layout" onPress={handleSubmit(submitLayout)} />}
+      footer={<Button label="Save layout" onPress={() => void handleSubmit(submitLayout)()} />}
     >
       <LayoutRowsSection control={control} />
       <Section title="Writer">

@@ -82,7 +82,7 @@ export function LayoutFieldSheet({
       {field && <Button label="Remove field" variant="dangerOutline" onPress={onRemove} />}
       <SheetActions
         label={field ? 'Done' : 'Add'}
-        onPress={handleSubmit(onSubmit)}
+        onPress={() => void handleSubmit(onSubmit)()}
         onCancel={onClose}
       />
     </Sheet>

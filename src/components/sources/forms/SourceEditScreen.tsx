@@ -71,7 +71,7 @@ export function SourceEditScreen({ workspaceId, source }: SourceEditScreenProps)
         <Button
           label={source ? 'Save' : 'Save and start'}
           isLoading={formState.isSubmitting}
-          onPress={form.handleSubmit(submitSource)}
+          onPress={() => void form.handleSubmit(submitSource)()}
         />
       }
     >

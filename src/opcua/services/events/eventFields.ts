@@ -1,5 +1,7 @@
 import { base64 } from '@scure/base';
 
+import { clamp } from '@/lib/clamp';
+
 import { BuiltInType, type LocalizedText, type NodeId, type Variant } from '../../builtInTypes';
 import { MIN_DATE_TIME_MS } from '../../encoding/dateTime';
 import { NodeIds } from '../../generated/NodeIds';
@@ -109,7 +111,7 @@ function getSeverity(field: Variant | undefined): number {
   if (field?.builtInType === BuiltInType.StatusCode || typeof field?.value !== 'number') {
     return MIN_SEVERITY;
   }
-  return Math.min(Math.max(field.value, MIN_SEVERITY), MAX_SEVERITY);
+  return clamp(field.value, MIN_SEVERITY, MAX_SEVERITY);
 }
 
 function getBoolean(field: Variant | undefined): boolean | null {

@@ -78,6 +78,7 @@ describe('an existing source with a password', () => {
 
   it('asks again before it sends the password unencrypted to another address', async () => {
     await enterText('Broker URL', '192.168.0.6');
+    await enterText('Password', 'new-password');
     await pressControl('Save');
 
     expect(await screen.findByRole('button', { name: 'Send unencrypted' })).toBeOnTheScreen();

@@ -6,7 +6,7 @@ export const MAX_POLL_MS = 60_000;
 
 export const idSchema = z.string().min(1);
 export const sortIndexSchema = z.int().nonnegative();
-export const timestampSchema = z.iso.datetime();
+export const timestampSchema = z.iso.datetime({ offset: true });
 export const secretRefSchema = z.string().regex(/^[\w.-]+$/);
 export const thumbprintSchema = z.string().regex(/^[0-9A-F]{40}$/);
 

@@ -47,7 +47,7 @@ export function formatWorkspaceFile(document: WorkspaceDocument): string {
 function getFaultMessage(fault: JsonFault): string {
   switch (fault.kind) {
     case 'malformedJson':
-      return 'The file is cut off or damaged. Export the workspace again.';
+      return 'The file is cut off or damaged: it is not valid JSON. Export the workspace again.';
     case 'newerVersion':
       return 'The file comes from a newer version of PanelProbe. Update the app to import it.';
     case 'invalidField':

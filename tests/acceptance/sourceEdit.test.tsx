@@ -76,6 +76,14 @@ describe('an existing source with a password', () => {
     });
   });
 
+  it('offers to keep the password only for the stored broker URL', async () => {
+    expect(screen.getByText(/keep the saved password/)).toBeVisible();
+
+    await enterText('Broker URL', '192.168.0.6');
+
+    expect(screen.queryByText(/keep the saved password/)).toBeNull();
+  });
+
   it('asks again before it sends the password unencrypted to another address', async () => {
     await enterText('Broker URL', '192.168.0.6');
     await enterText('Password', 'new-password');

@@ -8,7 +8,7 @@ import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { AUTH_TYPE_LABELS } from '@/models/connection/securityLabels';
 import type { Server } from '@/models/records/server';
-import { hasConsentForAddress } from '@/models/servers/serverForm';
+import { hasConsentForAddress, hasPasswordForAddress } from '@/models/servers/serverForm';
 import { AUTH_TYPES } from '@/opcua/connectionTypes';
 
 import type { ServerForm } from './ServerForm';
@@ -24,7 +24,7 @@ interface LoginSectionProps {
 function UsernameFields({ form: { control }, server }: LoginSectionProps): ReactElement {
   const consentField = useController({ control, name: 'allowUnencryptedPassword' }).field;
   const typedUrl = useWatch({ control, name: 'endpointUrl' });
-  const hasSavedPassword = server?.passwordRef !== undefined;
+  const hasSavedPassword = hasPasswordForAddress(server, typedUrl);
   return (
     <>
       <FormTextField control={control} name="username" label="Username" kind="verbatim" />

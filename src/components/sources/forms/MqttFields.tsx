@@ -6,6 +6,7 @@ import { RowGroup } from '@/components/ui/RowGroup';
 import { SelectField } from '@/components/ui/SelectField';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { applyTlsToBrokerUrl, hasTlsScheme } from '@/models/pubsub/sourceAddress';
+import type { PubSubSource } from '@/models/records/pubSub';
 
 import type { SourceForm } from './SourceForm';
 
@@ -24,16 +25,18 @@ const CERTIFICATE_CHECK_OPTIONS = [
 
 interface MqttFieldsProps {
   form: SourceForm;
-  hasStoredPassword: boolean;
+  source: PubSubSource | undefined;
 }
 
-export function MqttFields({
-  form: { control, setValue },
-  hasStoredPassword,
-}: MqttFieldsProps): ReactElement {
+export function MqttFields({ form: { control, setValue }, source }: MqttFieldsProps): ReactElement {
   const { brokerUrl, tls, pinCertificate, username } = useWatch({ control, name: 'connection' });
   const encoding = useWatch({ control, name: 'messages.encoding' });
   const usesTls = tls || hasTlsScheme(brokerUrl);
+  // Saving discards the stored password when the broker URL has changed.
+  const hasStoredPassword =
+    source?.transport === 'mqtt' &&
+    source.passwordRef !== undefined &&
+    source.brokerUrl === brokerUrl;
 
   function setTls(isEnabled: boolean): void {
     setValue('connection.tls', isEnabled, { shouldDirty: true });

@@ -95,10 +95,7 @@ export function SourceEditScreen({ workspaceId, source }: SourceEditScreenProps)
       {transport.value === 'udp' ? (
         <UdpFields form={form} />
       ) : (
-        <MqttFields
-          form={form}
-          hasStoredPassword={source?.transport === 'mqtt' && source.passwordRef !== undefined}
-        />
+        <MqttFields form={form} source={source} />
       )}
       {encoding.value === 'uadp' && <SecurityKeyFields form={form} />}
       <UnsavedChangesGuard hasUnsavedChanges={formState.isDirty} />

@@ -37,7 +37,7 @@ export function ConnectionPlaceholder({
 
   if (state !== 'disconnected' && !description) return <SkeletonRows />;
   const disconnectedMessage = server?.requiresManualConnect
-    ? `This server was imported. Connect if ${server.endpointUrl} is the right address here.`
+    ? `This server was imported or its last login failed. Connect if ${server.endpointUrl} and the login are right.`
     : 'Connect to the server to see its data.';
   return (
     <EmptyState

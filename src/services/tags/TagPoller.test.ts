@@ -174,6 +174,19 @@ describe('with cyclic refresh', () => {
     expect(getState().readings.get(SPEED_TAG.id)).toMatchObject(CONFLICT_READING);
   });
 
+  it('verifies a tag in the next poll when the type of its value changes', async () => {
+    const { filler: parentId, speedSetpoint: nodeId } = LineNodeIds;
+    server.addressSpace.removeNode(nodeId);
+    server.addressSpace.addTag(
+      { nodeId, parentId, browseName: 'Stroke' },
+      { typeName: 'Float', value: 0.5 },
+    );
+
+    await jest.advanceTimersByTimeAsync(2 * POLL_MS);
+
+    expect(getState().readings.get(SPEED_TAG.id)).toMatchObject(CONFLICT_READING);
+  });
+
   it('spreads the verification of a large table over several polls', async () => {
     await configurePoller({ tags: addBulkFolder(server, 250).map((id) => createLineTag(id)) });
     server.requests.translateBrowsePaths.length = 0;

@@ -6,6 +6,7 @@ import type { AppStateProvider } from '@/platform/device';
 import { createTagValueStore, type TagValueState } from '@/stores/tagValueStore';
 
 import {
+  listRetypedTags,
   type PolledTag,
   removeOutdatedLinks,
   type TagSource,
@@ -48,6 +49,8 @@ export class TagPoller {
   private readonly requestedTagIds = new Set<string>();
   /** The tags whose links the next cyclic polls verify. */
   private verificationQueue: PolledTag[] = [];
+  /** Verified by the next cyclic poll, in addition to the head of `verificationQueue`. */
+  private retypedTags: PolledTag[] = [];
   private nextRelinkTimeMs = 0;
   private wasInterrupted = false;
 
@@ -161,8 +164,10 @@ export class TagPoller {
     );
     const linkedReadings = await updateLinks(options, verifiedReadings, isRelinkDue);
     const source = { ...options, tags: dueTags };
+    const readings = await updateValues(source, linkedReadings, this.getTrendUpdate(isCyclic));
+    this.retypedTags = listRetypedTags(dueTags, linkedReadings, readings);
     return {
-      readings: await updateValues(source, linkedReadings, this.getTrendUpdate(isCyclic)),
+      readings,
       isLive: isCyclic,
       errorMessage: null,
       lastReadTimeMs: dueTags.length === tags.length ? Date.now() : previous.lastReadTimeMs,
@@ -171,7 +176,7 @@ export class TagPoller {
 
   private dequeueTagsToVerify(tags: readonly PolledTag[], isRelinkDue: boolean): PolledTag[] {
     if (isRelinkDue && this.verificationQueue.length === 0) this.verificationQueue = [...tags];
-    return this.verificationQueue.splice(0, MAX_VERIFIED_TAGS_PER_POLL);
+    return [...this.retypedTags, ...this.verificationQueue.splice(0, MAX_VERIFIED_TAGS_PER_POLL)];
   }
 
   private getTrendUpdate(isCyclic: boolean): TrendUpdate {

@@ -97,3 +97,15 @@ export async function updateValues(
   });
   return nextReadings;
 }
+
+/** Returns the tags whose value has changed its built-in type, which suggests another variable. */
+export function listRetypedTags(
+  tags: readonly PolledTag[],
+  previous: Readings,
+  next: Readings,
+): PolledTag[] {
+  return tags.filter(({ id }) => {
+    const previousType = previous.get(id)?.dataValue?.builtInType;
+    return previousType !== undefined && previousType !== next.get(id)?.dataValue?.builtInType;
+  });
+}

@@ -7,8 +7,9 @@ import {
   FIXTURE_PASSPHRASE,
   readCertificateFixture,
 } from '../support/certificateFixtures';
-import { createServerPlatform, readStoredSettings } from '../support/connectionFixtures';
+import { createServerPlatform } from '../support/connectionFixtures';
 import { enterText, pressControl, renderApp } from '../support/renderApp';
+import { readStoredSettings } from '../support/storedRecords';
 
 const DER_SEQUENCE_TAG = 0x30;
 const FIXTURE_THUMBPRINT = computeOpenSslThumbprint(readCertificateFixture('client.crt'));

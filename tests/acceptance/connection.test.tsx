@@ -5,8 +5,9 @@ import type { Server } from '@/models/records/server';
 import { TEST_LOGIN } from '../../dev/simulator/logins';
 import { SERVER_DESCRIPTION } from '../../dev/simulator/serverIdentity';
 import { computeOpenSslThumbprint } from '../support/certificateFixtures';
-import { createServerPlatform, readStoredSettings } from '../support/connectionFixtures';
+import { createServerPlatform } from '../support/connectionFixtures';
 import { advanceTime, enterText, pressControl, renderApp } from '../support/renderApp';
+import { readStoredSettings } from '../support/storedRecords';
 
 const NO_INTERFACE_TEXT = 'No network interface; plug in adapter or join Wi-Fi';
 const LOGIN_WITHOUT_PASSWORD = { authType: 'username', username: TEST_LOGIN.username } as const;

@@ -3,6 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { createDashboardWorkspace, createFieldWidget } from '../support/dashboardFixtures';
 import { enterText, pressControl } from '../support/renderApp';
 import { getWidget, renderDashboard } from '../support/renderDashboard';
+import { readStoredWorkspace } from '../support/storedRecords';
 import { createTestWorkspace } from '../support/workspaceFixtures';
 
 const WORKSPACE = createDashboardWorkspace({
@@ -60,7 +61,7 @@ describe('the edit mode', () => {
     await pressControl('Select Temp');
     await pressControl('Move right');
 
-    expect(app.readStoredWorkspace().widgets).toMatchObject([
+    expect(readStoredWorkspace(app.platform).widgets).toMatchObject([
       { label: 'Temp', x: 3 },
       { label: 'Pressure', x: 0 },
     ]);
@@ -71,7 +72,7 @@ describe('the edit mode', () => {
     await pressControl('Size', 'radio');
     await pressControl('Make wider');
 
-    expect(app.readStoredWorkspace().widgets).toMatchObject([
+    expect(readStoredWorkspace(app.platform).widgets).toMatchObject([
       { label: 'Temp', w: 4 },
       { label: 'Pressure', y: 3 },
     ]);
@@ -118,6 +119,9 @@ describe('the edit mode', () => {
     await pressControl('Delete');
     await pressControl('Delete frame');
 
-    expect(app.readStoredWorkspace()).toMatchObject({ frames: [{ title: 'Tank' }], widgets: [] });
+    expect(readStoredWorkspace(app.platform)).toMatchObject({
+      frames: [{ title: 'Tank' }],
+      widgets: [],
+    });
   });
 });

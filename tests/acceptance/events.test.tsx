@@ -5,9 +5,9 @@ import { StatusCodes } from '@/opcua/generated/StatusCodes';
 
 import { FakeOpcUaServer } from '../../dev/fakes/FakeOpcUaServer';
 import { LineNodeIds } from '../../dev/simulator/model/nodeIds';
-import { readStoredServers } from '../support/connectionFixtures';
 import { pressControl } from '../support/renderApp';
 import { receiveEvents, renderEvents } from '../support/renderEvents';
+import { readStoredWorkspace } from '../support/storedRecords';
 import { createTestServer } from '../support/workspaceFixtures';
 
 const SECOND_SERVER = createTestServer({ id: 'server-2', name: 'Capper PLC', sortIndex: 1 });
@@ -139,7 +139,7 @@ it('saves an object as the event source and shows only its alarms', async () => 
   await chooseCapperAsSource();
 
   expect(screen.getByText('1 active · 1 unacknowledged · source limited to Capper')).toBeVisible();
-  expect(readStoredServers(platform)[0].eventNotifier).toMatchObject({ label: 'Capper' });
+  expect(readStoredWorkspace(platform).servers[0].eventNotifier).toMatchObject({ label: 'Capper' });
 });
 
 it('refuses an object that reports no events as the event source', async () => {
@@ -149,7 +149,7 @@ it('refuses an object that reports no events as the event source', async () => {
   await chooseCapperAsSource();
 
   expect(screen.getByText(/Capper does not report events/)).toBeOnTheScreen();
-  expect(readStoredServers(platform)[0].eventNotifier).toBeUndefined();
+  expect(readStoredWorkspace(platform).servers[0].eventNotifier).toBeUndefined();
 });
 
 it('clears past events and keeps current alarms', async () => {

@@ -7,6 +7,7 @@ import { LineNodeIds } from '../../dev/simulator/model/nodeIds';
 import { countValueReads, reassignSpeedSetpointId } from '../support/fakeSession';
 import { advanceTime, enterText, pressControl } from '../support/renderApp';
 import { getRow, renderTable } from '../support/renderTable';
+import { readStoredWorkspace } from '../support/storedRecords';
 
 const { speedSetpoint, recipe, tankLevel } = LineNodeIds;
 
@@ -126,7 +127,7 @@ describe('editing', () => {
 
     await pressControl('Move Recipe up');
 
-    expect(JSON.parse(platform.storage.entries.get('workspace:workspace-1')).tags).toMatchObject([
+    expect(readStoredWorkspace(platform).tags).toMatchObject([
       { label: 'SpeedSP', sortIndex: 1 },
       { label: 'Recipe', sortIndex: 0 },
     ]);

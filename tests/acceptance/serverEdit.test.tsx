@@ -5,18 +5,18 @@ import type { Server } from '@/models/records/server';
 import { getSecurityPolicyUri } from '@/opcua/security/securityPolicies';
 
 import { computeOpenSslThumbprint, readCertificateFixture } from '../support/certificateFixtures';
-import {
-  createServerPlatform,
-  readStoredServers,
-  USERNAME_LOGIN,
-} from '../support/connectionFixtures';
+import { createServerPlatform, USERNAME_LOGIN } from '../support/connectionFixtures';
 import { enterText, pressControl, renderApp } from '../support/renderApp';
+import { readStoredWorkspace } from '../support/storedRecords';
 
 /** Opens the form of a new server, or of `server-1` when its fields are given. */
 async function renderForm(server?: Partial<Server>) {
   const app = await renderApp({ url: '/servers', platform: createServerPlatform(server) });
   await act(async () => router.navigate(server ? '/server/server-1/edit' : '/server/new'));
-  return { ...app, getSavedServer: () => readStoredServers(app.platform)[server ? 0 : 1] };
+  return {
+    ...app,
+    getSavedServer: () => readStoredWorkspace(app.platform).servers[server ? 0 : 1],
+  };
 }
 
 it('saves a new server with a completed address and encrypted defaults', async () => {

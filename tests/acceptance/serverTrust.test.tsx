@@ -3,12 +3,9 @@ import { screen } from '@testing-library/react-native';
 import { formatThumbprint } from '@/models/certificates/formatThumbprint';
 
 import { FakeOpcUaServer } from '../../dev/fakes/FakeOpcUaServer';
-import {
-  createServerPlatform,
-  createTestTrustedServer,
-  readStoredSettings,
-} from '../support/connectionFixtures';
+import { createServerPlatform, createTestTrustedServer } from '../support/connectionFixtures';
 import { pressControl, renderApp } from '../support/renderApp';
+import { readStoredSettings } from '../support/storedRecords';
 
 const CONNECTION_URL = '/server/server-1/connection';
 const TRUSTED_SERVERS_URL = '/settings/trusted-servers';

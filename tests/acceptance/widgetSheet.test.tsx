@@ -3,6 +3,7 @@ import { fireEvent, screen, within } from '@testing-library/react-native';
 import { createDashboardWorkspace, createFieldWidget } from '../support/dashboardFixtures';
 import { advanceTime, enterText, pressControl } from '../support/renderApp';
 import { getWidget, renderDashboard } from '../support/renderDashboard';
+import { readStoredWorkspace } from '../support/storedRecords';
 
 function queryPreview() {
   return within(screen.getByTestId('widget-preview'));
@@ -27,7 +28,9 @@ describe('a new field widget', () => {
     await enterText('High alarm', '80,5');
     await pressControl('Save');
 
-    expect(app.readStoredWorkspace().fields).toMatchObject([{ payloadKey: 0, highAlarm: 80.5 }]);
+    expect(readStoredWorkspace(app.platform).fields).toMatchObject([
+      { payloadKey: 0, highAlarm: 80.5 },
+    ]);
     expect(getWidget('Outlet')).toHaveTextContent(/High85.0°C/);
   });
 
@@ -36,7 +39,7 @@ describe('a new field widget', () => {
     await pressControl('Discard');
 
     expect(screen.queryByText('New widget')).toBeNull();
-    expect(app.readStoredWorkspace()).toMatchObject({ fields: [], widgets: [] });
+    expect(readStoredWorkspace(app.platform)).toMatchObject({ fields: [], widgets: [] });
   });
 });
 
@@ -98,14 +101,14 @@ describe('an existing widget', () => {
     await enterText('High alarm', '70');
 
     expect(queryPreview().getByLabelText('High')).toBeVisible();
-    expect(app.readStoredWorkspace().fields[0].highAlarm).toBe(80);
+    expect(readStoredWorkspace(app.platform).fields[0].highAlarm).toBe(80);
   });
 
   it('removes a cleared threshold from the field', async () => {
     await enterText('High alarm', '');
     await pressControl('Save');
 
-    expect(app.readStoredWorkspace().fields[0]).not.toHaveProperty('highAlarm');
+    expect(readStoredWorkspace(app.platform).fields[0]).not.toHaveProperty('highAlarm');
   });
 
   it('leaves the thresholds with their field when the binding changes', async () => {
@@ -114,7 +117,7 @@ describe('an existing widget', () => {
     await pressControl(/^Pressure/);
     await pressControl('Save');
 
-    const { fields, widgets } = app.readStoredWorkspace();
+    const { fields, widgets } = readStoredWorkspace(app.platform);
     expect(widgets[0].binding.fieldId).toBe('Pressure');
     expect(fields.map(({ highAlarm }) => highAlarm)).toEqual([80, undefined]);
   });

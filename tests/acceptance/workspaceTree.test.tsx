@@ -1,11 +1,11 @@
 import { screen } from '@testing-library/react-native';
 
-import { readStoredWorkspace } from '../support/storedRecords';
 import { createWorkspaceDocument } from '@/models/workspaces/createWorkspaceDocument';
 import { addCategory, addTable } from '@/models/workspaces/treeEdits';
 
 import { createSeededPlatform } from '../support/createSeededPlatform';
 import { enterText, pressControl, renderApp } from '../support/renderApp';
+import { readStoredWorkspace } from '../support/storedRecords';
 import { createTestServer, createTestTag, createTestTree } from '../support/workspaceFixtures';
 
 /** Two servers. The first has two categories, of which the first has two tables. */

@@ -7,7 +7,7 @@ import { LineNodeIds } from '../../dev/simulator/model/nodeIds';
 import { createSeededPlatform } from '../support/createSeededPlatform';
 import { createNodeBinding } from '../support/dashboardFixtures';
 import { openSession } from '../support/fakeSession';
-import { setUpWidgetMonitors } from '../support/monitorWidgets';
+import { setUpWidgetMonitors } from '../support/setUpWidgetMonitors';
 import { startSimulator } from '../support/startSimulator';
 import { createTestClient } from '../support/testClient';
 import { waitUntil } from '../support/waitUntil';

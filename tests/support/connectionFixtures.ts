@@ -2,12 +2,10 @@ import type { TrustedServer } from '@/models/records/certificates';
 import type { Server } from '@/models/records/server';
 import type { Settings } from '@/models/records/settings';
 import type { NetworkInterface } from '@/platform/network';
-import { getWorkspaceKey, SETTINGS_KEY } from '@/services/storage/storageKeys';
 
 import { readCertificateFixture } from './certificateFixtures';
 import { createSeededPlatform } from './createSeededPlatform';
 import { createTestServer, createTestTag, createTestTree } from './workspaceFixtures';
-import type { FakePlatform } from '../../dev/fakes/createFakePlatform';
 import { nodeCrypto } from '../../dev/node/nodeCrypto';
 import { TEST_LOGIN } from '../../dev/simulator/logins';
 
@@ -58,12 +56,4 @@ export function createServerPlatform(
   );
   if (server.passwordRef) platform.secrets.entries.set(server.passwordRef, TEST_LOGIN.password);
   return platform;
-}
-
-export function readStoredSettings({ storage }: FakePlatform): Settings {
-  return JSON.parse(storage.entries.get(SETTINGS_KEY) ?? '');
-}
-
-export function readStoredServers({ storage }: FakePlatform): Server[] {
-  return JSON.parse(storage.entries.get(getWorkspaceKey('workspace-1')) ?? '').servers;
 }

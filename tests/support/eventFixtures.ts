@@ -47,3 +47,8 @@ export function createAlarmRecord(state: Partial<ConditionState> = {}): EventRec
     session: TEST_SESSION,
   };
 }
+
+/** The argument of `acknowledgeCondition` and `confirmCondition`. */
+export function createConditionAction({ condition, eventId }: ServerEvent, comment = '') {
+  return { conditionId: condition!.conditionId, eventId, comment };
+}

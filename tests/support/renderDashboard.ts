@@ -1,7 +1,5 @@
 import { screen } from '@testing-library/react-native';
 
-import { getWorkspaceKey } from '@/services/storage/storageKeys';
-
 import { createSeededPlatform } from './createSeededPlatform';
 import { DASHBOARD_URL } from './dashboardFixtures';
 import { encodeDoubles } from './pubSubFixtures';
@@ -19,8 +17,6 @@ export async function renderDashboard(workspace, url = DASHBOARD_URL) {
       valueLists.forEach((values) => app.pubSubTransport.publishBytes(encodeDoubles(values)));
       await advanceTime(100);
     },
-    readStoredWorkspace: () =>
-      JSON.parse(platform.storage.entries.get(getWorkspaceKey('workspace-1'))),
   };
 }
 

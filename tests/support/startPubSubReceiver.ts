@@ -16,7 +16,7 @@ const stopFunctions = [];
 afterEach(() => stopFunctions.splice(0).forEach((stop) => stop()));
 
 /** Starts a receiver and requests its one source, without screens. It stops when the test ends. */
-export async function startPubSubReceiver({
+async function startPubSubReceiver({
   source = createUdpSource(),
   fields = [],
   settings = {},

@@ -3,14 +3,14 @@ import type { Server } from '@/models/records/server';
 import type { WorkspaceDocument } from '@/models/records/workspace';
 
 import { createTestServer, createTestTag, createTestTree } from './workspaceFixtures';
-import { NamespaceUris } from '../../dev/simulator/model/nodeIds';
+import { getLineBrowseNames, NamespaceUris } from '../../dev/simulator/model/nodeIds';
 import { LINE_TAGS } from '../../dev/simulator/model/tags';
 
 export const LINE_NAMESPACE_URIS: string[] = Object.values(NamespaceUris);
 
 /** The tag of a variable below Objects/Line1. Its id and label are the variable's browse name. */
 export function createLineTag(nodeId: string, overrides: Partial<Tag> = {}): Tag {
-  const browseNames = [...nodeId.matchAll(/"([^"]+)"/g)].map(([, browseName]) => browseName);
+  const browseNames = getLineBrowseNames(nodeId);
   const name = browseNames.at(-1) ?? '';
   const definition = LINE_TAGS[nodeId];
   return createTestTag({

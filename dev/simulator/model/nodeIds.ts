@@ -22,7 +22,7 @@ export function getLineNodeId(...browseNames: string[]): NodeId {
 }
 
 /** The inverse of `getLineNodeId`. */
-function getLineBrowseNames(nodeId: NodeId): string[] {
+export function getLineBrowseNames(nodeId: NodeId): string[] {
   return nodeId.slice(nodeId.indexOf('"') + 1, -1).split('"."');
 }
 

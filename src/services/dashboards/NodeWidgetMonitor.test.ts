@@ -4,7 +4,7 @@ import { FakeOpcUaServer } from '../../../dev/fakes/FakeOpcUaServer';
 import { getLineNodeId, LineNodeIds } from '../../../dev/simulator/model/nodeIds';
 import { createNodeBinding } from '../../../tests/support/dashboardFixtures';
 import { openFakeSession } from '../../../tests/support/fakeSession';
-import { setUpWidgetMonitors } from '../../../tests/support/monitorWidgets';
+import { setUpWidgetMonitors } from '../../../tests/support/setUpWidgetMonitors';
 
 const POLL_MS = 1_000;
 const EXECUTE_STATE_PATH = ['Filler', 'BaseStateMachine', 'MachineState', 'ExecuteState'];

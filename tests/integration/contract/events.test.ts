@@ -5,6 +5,7 @@ import { getStatusName } from '@/opcua/statusCodes';
 import { describeContract } from './describeContract';
 import { LINE_ALARMS } from '../../../dev/simulator/model/alarms';
 import { LineNodeIds } from '../../../dev/simulator/model/nodeIds';
+import { createConditionAction } from '../../support/eventFixtures';
 import { waitUntil } from '../../support/waitUntil';
 
 const MARKER_EVENT = { sourceName: 'Test', message: 'Marker', severity: 1 };
@@ -48,10 +49,6 @@ describeContract({}, (context) => {
   async function raiseAlarm(alarmName) {
     await context.server.raiseAlarm(alarmName);
     return takeLastAlarmEvent();
-  }
-
-  function createAction({ condition, eventId }, comment = '') {
-    return { conditionId: condition.conditionId, eventId, comment };
   }
 
   it('delivers plain events in order', async () => {
@@ -106,7 +103,7 @@ describeContract({}, (context) => {
 
   it('retains an active alarm after its acknowledgement', async () => {
     await subscribeToServerEvents();
-    const action = createAction(await raiseAlarm('capHopperLow'), 'Refilling');
+    const action = createConditionAction(await raiseAlarm('capHopperLow'), 'Refilling');
 
     expect(getStatusName(await context.client.acknowledgeCondition(action))).toBe('Good');
 
@@ -121,8 +118,8 @@ describeContract({}, (context) => {
     await raiseAlarm('motorTemperatureHigh');
 
     await context.server.clearAlarm('motorTemperatureHigh');
-    await context.client.acknowledgeCondition(createAction(await takeLastAlarmEvent()));
-    await context.client.confirmCondition(createAction(await takeLastAlarmEvent()));
+    await context.client.acknowledgeCondition(createConditionAction(await takeLastAlarmEvent()));
+    await context.client.confirmCondition(createConditionAction(await takeLastAlarmEvent()));
 
     expect(await takeLastAlarmEvent()).toMatchObject({
       condition: { active: false, acked: true, confirmed: true, retain: false },
@@ -131,7 +128,7 @@ describeContract({}, (context) => {
 
   it('refuses to acknowledge with an unknown eventId', async () => {
     await subscribeToServerEvents();
-    const action = { ...createAction(await raiseAlarm('guardDoorOpen')), eventId: 'AAAA' };
+    const action = { ...createConditionAction(await raiseAlarm('guardDoorOpen')), eventId: 'AAAA' };
 
     const statusCode = await context.client.acknowledgeCondition(action);
 

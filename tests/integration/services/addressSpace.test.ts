@@ -8,7 +8,7 @@ import {
   LineNodeIds,
   TestNodeIds,
 } from '../../../dev/simulator/model/nodeIds';
-import { setUpConnectedSimulator } from '../../support/connectedSimulator';
+import { setUpConnectedSimulator } from '../../support/setUpConnectedSimulator';
 
 const { client, getSimulator } = setUpConnectedSimulator({
   testNodes: ['largeFolder'],

@@ -3,7 +3,7 @@ import { DataTypeCatalog } from '@/opcua/dataTypes/DataTypeCatalog';
 import { NodeIds } from '@/opcua/generated/NodeIds';
 
 import { LineNodeIds, LineTypeIds, NamespaceUris } from '../../../dev/simulator/model/nodeIds';
-import { setUpConnectedSimulator } from '../../support/connectedSimulator';
+import { setUpConnectedSimulator } from '../../support/setUpConnectedSimulator';
 import { simplifyFieldTree } from '../../support/simplifyFieldTree';
 import { readValue } from '../../support/testClient';
 

@@ -3,6 +3,7 @@ import { StatusCodes } from '@/opcua/generated/StatusCodes';
 
 import { createNumberedEvents, LINE_ALARMS } from '../../../dev/simulator/model/alarms';
 import { connectClient } from '../../support/clientFixtures';
+import { createConditionAction } from '../../support/eventFixtures';
 import { startSimulator } from '../../support/startSimulator';
 import { waitUntil } from '../../support/waitUntil';
 
@@ -42,10 +43,6 @@ describe('an event subscription', () => {
     return events.findLast(({ condition }) => condition?.conditionId === conditionId);
   }
 
-  function createAction({ eventId, condition }, comment = '') {
-    return { conditionId: condition.conditionId, eventId, comment };
-  }
-
   it('reports an alarm that was raised before connecting', async () => {
     const { conditionId, sourceName, message, severity } = LINE_ALARMS.capHopperLow;
     await client.disconnect();
@@ -76,7 +73,7 @@ describe('an event subscription', () => {
     const getAlarm = () => getLatestEvent(events, 'tankLevelHigh');
 
     const statusCode = await client.acknowledgeCondition(
-      createAction(getAlarm(), 'Ventil geprüft'),
+      createConditionAction(getAlarm(), 'Ventil geprüft'),
     );
 
     expect(statusCode).toBe(StatusCodes.Good);
@@ -88,10 +85,10 @@ describe('an event subscription', () => {
     await simulator.raiseAlarm('guardDoorOpen');
     const { events } = await subscribe();
     const getAlarm = () => getLatestEvent(events, 'guardDoorOpen');
-    await client.acknowledgeCondition(createAction(getAlarm()));
+    await client.acknowledgeCondition(createConditionAction(getAlarm()));
     await waitUntil(() => getAlarm().condition.acked);
 
-    const statusCode = await client.confirmCondition(createAction(getAlarm()));
+    const statusCode = await client.confirmCondition(createConditionAction(getAlarm()));
 
     expect(statusCode).toBe(StatusCodes.Good);
     await waitUntil(() => getAlarm().condition.confirmed);

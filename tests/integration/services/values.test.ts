@@ -10,8 +10,8 @@ import {
   LineNodeIds,
   TestNodeIds,
 } from '../../../dev/simulator/model/nodeIds';
-import { setUpConnectedSimulator } from '../../support/connectedSimulator';
 import { parseHex } from '../../support/parseHex';
+import { setUpConnectedSimulator } from '../../support/setUpConnectedSimulator';
 import { readValue } from '../../support/testClient';
 
 const { client, getSimulator } = setUpConnectedSimulator({

@@ -4,7 +4,7 @@ import { isBadStatus } from '@/opcua/statusCodes';
 
 import { LONG_HISTORY_RANGE, readLongHistory } from '../../../dev/simulator/model/history';
 import { LineNodeIds, TestNodeIds } from '../../../dev/simulator/model/nodeIds';
-import { setUpConnectedSimulator } from '../../support/connectedSimulator';
+import { setUpConnectedSimulator } from '../../support/setUpConnectedSimulator';
 
 const { client, getSimulator } = setUpConnectedSimulator({ testNodes: ['longHistory'] });
 

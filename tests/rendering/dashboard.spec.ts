@@ -13,6 +13,8 @@ import { createUdpSource } from '../support/pubSubFixtures';
 const WIDGET_TYPES = ['number', 'gauge', 'bar', 'sparkline'];
 const FIELD_NAMES = Array.from({ length: 30 }, (_, index) => `Field ${index}`);
 
+test.use({ routesWebSockets: false });
+
 test('30 widgets whose values all change 10 times a second', async ({
   page,
   preview,

@@ -19,6 +19,8 @@ function startScrolling(listElement, pixelsPerMs) {
   });
 }
 
+test.use({ routesWebSockets: false });
+
 test('1,000 tags that are polled every 250 ms while the table scrolls', async ({
   page,
   preview,

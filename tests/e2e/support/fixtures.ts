@@ -12,6 +12,8 @@ interface TestFixtures {
   preview: Preview;
   bridge: Bridge;
   failOnBrowserErrors: void;
+  /** Any route makes Playwright relay every WebSocket message through a script in the page. */
+  routesWebSockets: boolean;
 }
 
 interface WorkerFixtures {
@@ -21,7 +23,10 @@ interface WorkerFixtures {
 }
 
 /** Records console errors and uncaught errors, and records and blocks requests beyond loopback. */
-async function recordBrowserErrors(context: BrowserContext): Promise<string[]> {
+async function recordBrowserErrors(
+  context: BrowserContext,
+  routesWebSockets: boolean,
+): Promise<string[]> {
   const errors: string[] = [];
   const isBeyondLoopback = (url: URL): boolean => !LOOPBACK_HOST_NAMES.includes(url.hostname);
 
@@ -33,14 +38,17 @@ async function recordBrowserErrors(context: BrowserContext): Promise<string[]> {
     errors.push(`request beyond loopback: ${route.request().url()}`);
     return route.abort();
   });
-  await context.routeWebSocket(isBeyondLoopback, (route) => {
-    errors.push(`WebSocket beyond loopback: ${route.url()}`);
-  });
+  if (routesWebSockets) {
+    await context.routeWebSocket(isBeyondLoopback, (route) => {
+      errors.push(`WebSocket beyond loopback: ${route.url()}`);
+    });
+  }
   return errors;
 }
 
 export const test = baseTest.extend<TestFixtures, WorkerFixtures>({
   simulatorOptions: [{}, { scope: 'worker', option: true }],
+  routesWebSockets: [true, { option: true }],
 
   simulator: [
     async ({ simulatorOptions }, provide) => {
@@ -57,13 +65,15 @@ export const test = baseTest.extend<TestFixtures, WorkerFixtures>({
     await bridge.stop();
   },
 
-  async page({ bridge, page }, provide) {
+  async page({ bridge, page, routesWebSockets }, provide) {
     await page.addInitScript((port) => (window.previewBridgePort = port), bridge.port);
-    // An unconnected route keeps Metro from reloading the page when a source file changes.
-    await page.routeWebSocket(
-      (url) => METRO_WEB_SOCKET_PATHS.includes(url.pathname),
-      () => {},
-    );
+    if (routesWebSockets) {
+      // An unconnected route keeps Metro from reloading the page when a source file changes.
+      await page.routeWebSocket(
+        (url) => METRO_WEB_SOCKET_PATHS.includes(url.pathname),
+        () => {},
+      );
+    }
     await provide(page);
     // The app would otherwise reconnect to the stopped bridge, which logs a console error.
     await page.close();
@@ -72,8 +82,8 @@ export const test = baseTest.extend<TestFixtures, WorkerFixtures>({
   preview: ({ page }, provide) => provide(new Preview(page)),
 
   failOnBrowserErrors: [
-    async ({ context }, provide) => {
-      const errors = await recordBrowserErrors(context);
+    async ({ context, routesWebSockets }, provide) => {
+      const errors = await recordBrowserErrors(context, routesWebSockets);
       await provide();
       expect(errors).toEqual([]);
     },

@@ -3,6 +3,8 @@ import type { UdpErrorReason } from '@/platform/udp';
 import { z } from 'zod';
 
 export const DEFAULT_BRIDGE_PORT = 8091;
+/** The WebSocket close code with which the preview aborts its TCP socket. */
+export const ABORT_CLOSE_CODE = 4000;
 
 const portSchema = z.int().min(1).max(65_535);
 

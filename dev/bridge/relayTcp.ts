@@ -3,7 +3,7 @@ import { base64 } from '@scure/base';
 import ipaddr from 'ipaddr.js';
 import type { WebSocket } from 'ws';
 
-import type { BridgeRequest, TcpBridgeEvent } from './bridgeProtocol';
+import { ABORT_CLOSE_CODE, type BridgeRequest, type TcpBridgeEvent } from './bridgeProtocol';
 import { nodeTcp } from '../node/nodeTcp';
 
 export async function relayTcp(
@@ -25,7 +25,9 @@ export async function relayTcp(
       { onData: (bytes) => webSocket.send(bytes), onClose: closeWebSocket },
     );
     webSocket.on('message', (bytes: Buffer) => socket.write(bytes));
-    webSocket.once('close', () => socket.close());
+    webSocket.once('close', (code) =>
+      code === ABORT_CLOSE_CODE ? socket.abort() : socket.close(),
+    );
     sendEvent({
       type: 'connect',
       localAddress: socket.localAddress,

@@ -4,7 +4,12 @@ import { TcpError, type TcpProvider } from '@/platform/tcp';
 import { UdpError, type UdpProvider } from '@/platform/udp';
 import { base64 } from '@scure/base';
 
-import type { BridgeRequest, TcpBridgeEvent, UdpBridgeEvent } from '../bridge/bridgeProtocol';
+import {
+  ABORT_CLOSE_CODE,
+  type BridgeRequest,
+  type TcpBridgeEvent,
+  type UdpBridgeEvent,
+} from '../bridge/bridgeProtocol';
 import { type FakeNetwork, LOOPBACK_INTERFACE } from '../fakes/FakeNetwork';
 
 function openWebSocket(bridgePort: number, request: BridgeRequest): WebSocket {
@@ -58,6 +63,10 @@ export function createBridgeTcp(bridgePort: number, network: FakeNetwork): TcpPr
       destroy() {
         unsubscribe();
         webSocket.close();
+      },
+      resetAndDestroy() {
+        unsubscribe();
+        webSocket.close(ABORT_CLOSE_CODE);
       },
     };
   });

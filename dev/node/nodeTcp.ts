@@ -43,6 +43,8 @@ export function createNodeTcp(extraCaPems: string[]): TcpProvider {
     return {
       write: (bytes, onFlushed) => socket.write(bytes, onFlushed),
       destroy: () => socket.destroy(),
+      // Node cannot reset a TLSSocket.
+      resetAndDestroy: () => (options.tlsMode ? socket.destroy() : socket.resetAndDestroy()),
     };
   });
 }

@@ -20,6 +20,8 @@ interface TcpDriverSocket {
   /** Calls `onFlushed` once the operating system has accepted `bytes`. */
   write(bytes: Uint8Array, onFlushed: () => void): void;
   destroy(): void;
+  /** Destroys the socket with SO_LINGER 0, which discards the kernel's send buffer. */
+  resetAndDestroy(): void;
 }
 
 /** Connects with one socket library. It may throw, but never calls `listener` synchronously. */
@@ -96,6 +98,12 @@ class ManagedTcpSocket implements TcpSocket {
     }
     this.state = 'flushing';
     this.flushTimer = setTimeout(() => this.destroy(), FLUSH_TIMEOUT_MS);
+  }
+
+  abort(): void {
+    if (this.state !== 'open') return;
+    this.state = 'closed';
+    this.driverSocket?.resetAndDestroy();
   }
 
   private createDriverListener(settleConnect: (error: TcpError | null) => void): TcpDriverListener {

@@ -22,7 +22,7 @@ export interface TcpConnectOptions {
 export interface TcpSocketListener {
   /** The listener owns `bytes`: the adapter never reuses that memory. */
   onData(bytes: Uint8Array): void;
-  /** Called at most once, and never after `close()`. `error` is `null` after the peer's EOF. */
+  /** Called at most once, never after `close()` or `abort()`. `error` is `null` after an EOF. */
   onClose(error: TcpError | null): void;
 }
 
@@ -34,6 +34,11 @@ export interface TcpSocket {
   write(bytes: Uint8Array): void;
   /** Flushes queued writes within a short timeout, then releases the socket. Idempotent. */
   close(): void;
+  /**
+   * Discards unsent bytes and resets the connection. After `close()`, the kernel would still
+   * deliver them when a lost link returns. Ignored after `close()`.
+   */
+  abort(): void;
 }
 
 export interface TcpProvider {

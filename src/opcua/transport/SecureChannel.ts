@@ -44,12 +44,14 @@ export class SecureChannel {
   private readonly tokens = new SecurityTokens(() => this.renewToken());
   private readonly codec: ChunkCodec;
   private readonly transport = new TransportConnection({
-    onChunk: (chunk) => this.pendingRequests.handleChunk(this.codec.decodeChunk(chunk)),
+    onChunk: (chunk) => this.handleChunk(chunk),
     onClose: (error) => this.handleClose(error),
   });
   private readonly handleAbort = (): void => this.close();
   private limits: RequestLimits | null = null;
   private lastRequestId = 0;
+  /** A response to the last request proves that no request is left in the send buffer. */
+  private isLastRequestAnswered = true;
   private isOpen = false;
 
   constructor(
@@ -106,8 +108,15 @@ export class SecureChannel {
     );
   }
 
-  /** Sends CloseSecureChannel, which has no response, and closes the socket. Idempotent. */
+  /**
+   * Sends CloseSecureChannel, which has no response, and closes the socket. If a request may be
+   * unsent, aborts the socket instead, so that a Write cannot arrive later. Idempotent.
+   */
   close(error: Error = new ChannelError('aborted', 'client closed the channel')): void {
+    if (!this.isLastRequestAnswered) {
+      this.transport.abort(error);
+      return;
+    }
     if (this.isOpen) this.writeRequest('CLO', CloseSecureChannelService, {}, { timeoutMs: 0 });
     this.transport.close(error);
   }
@@ -125,6 +134,7 @@ export class SecureChannel {
     }
     const requestId = getNextSequenceNumber(this.lastRequestId);
     this.lastRequestId = requestId;
+    this.isLastRequestAnswered = false;
     const message = encodeRequestMessage(
       service,
       { authenticationToken, requestHandle: requestId, timeoutHint: Math.ceil(timeoutMs) },
@@ -160,6 +170,12 @@ export class SecureChannel {
     this.requestToken(SecurityTokenRequestType.Renew, RENEWAL_TIMEOUT_MS).catch((error: Error) =>
       this.close(error),
     );
+  }
+
+  private handleChunk(bytes: Uint8Array): void {
+    const chunk = this.codec.decodeChunk(bytes);
+    if (chunk.requestId === this.lastRequestId) this.isLastRequestAnswered = true;
+    this.pendingRequests.handleChunk(chunk);
   }
 
   private handleClose(error: Error): void {

@@ -14,7 +14,7 @@ import { FrameReader } from './FrameReader';
 interface TransportListener {
   /** An exception closes the connection. */
   onChunk(chunk: Uint8Array): void;
-  /** Called exactly once, also for `close`. */
+  /** Called exactly once, also for `close` and `abort`. */
   onClose(error: Error): void;
 }
 
@@ -47,7 +47,7 @@ export class TransportConnection {
       {
         onData: (bytes) => this.handleData(bytes),
         onClose: (error) =>
-          this.close(
+          this.abort(
             new ChannelError('connectionClosed', error?.message ?? 'server closed the socket'),
           ),
       },
@@ -60,7 +60,7 @@ export class TransportConnection {
     return new Promise((resolve, reject) => {
       if (this.closeError) throw this.closeError;
       const timer = setTimeout(
-        () => this.close(new ChannelError('timeout', `Hello exceeded timeoutMs ${timeoutMs}`)),
+        () => this.abort(new ChannelError('timeout', `Hello exceeded timeoutMs ${timeoutMs}`)),
         timeoutMs,
       );
       this.pendingHello = { timer, resolve, reject };
@@ -72,12 +72,22 @@ export class TransportConnection {
     this.socket?.write(frame);
   }
 
-  /** Idempotent: the first `error` is the one that is reported. */
+  /** Delivers the written frames, then closes. Only the first `error` is reported. */
   close(error: Error): void {
+    this.socket?.close();
+    this.reportClose(error);
+  }
+
+  /** Like `close`, but discards the frames that have not reached the server. */
+  abort(error: Error): void {
+    this.socket?.abort();
+    this.reportClose(error);
+  }
+
+  private reportClose(error: Error): void {
     if (this.closeError) return;
     this.closeError = error;
     this.connectController.abort();
-    this.socket?.close();
     this.takePendingHello()?.reject(error);
     this.listener.onClose(error);
   }
@@ -94,7 +104,7 @@ export class TransportConnection {
     try {
       this.frameReader.pushBytes(bytes);
     } catch (error) {
-      this.close(error as Error);
+      this.abort(error as Error);
     }
   }
 

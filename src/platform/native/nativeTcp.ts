@@ -46,6 +46,7 @@ export const nativeTcp = createTcpProvider((options, listener) => {
   return {
     write: (bytes, onFlushed) => socket.write(fromByteArray(bytes), 'base64', onFlushed),
     destroy: () => socket.destroy(),
+    resetAndDestroy: () => socket.resetAndDestroy(),
   };
 });
 

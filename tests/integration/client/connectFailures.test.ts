@@ -64,7 +64,13 @@ it('opens the socket on the given interface with a timeout of 10 s', async () =>
 
 it('fails 10 s after the start when a host accepts the socket late and stays silent', async () => {
   jest.useFakeTimers();
-  const socket = { localAddress: null, peerCertificateDer: null, write() {}, close() {} };
+  const socket = {
+    localAddress: null,
+    peerCertificateDer: null,
+    write() {},
+    close() {},
+    abort() {},
+  };
   const tcp = {
     connect: () => new Promise<TcpSocket>((resolve) => setTimeout(resolve, 7_000, socket)),
   };

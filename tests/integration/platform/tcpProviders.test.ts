@@ -90,6 +90,19 @@ describe.each([
     expect([...onServerData.mock.lastCall[0]]).toEqual([1, 2, 3]);
   });
 
+  it('resets the connection when it aborts', async () => {
+    const onServerError = jest.fn();
+    const { socket } = await connectToServer(getProvider(), (peer) =>
+      peer.on('error', onServerError).resume(),
+    );
+    await waitUntil(() => server.sockets.size === 1);
+
+    socket.abort();
+    await waitUntil(() => server.sockets.size === 0);
+
+    expect(onServerError).toHaveBeenCalledWith(expect.objectContaining({ code: 'ECONNRESET' }));
+  });
+
   it.each([
     ['end', null],
     ['resetAndDestroy', expect.objectContaining({ reason: 'reset' })],

@@ -24,6 +24,7 @@ const MESSAGES_BY_ERROR_CODE = {
 export class MockTcpSocketsModule {
   private readonly sockets = new Map<number, net.Socket>();
   private readonly pendingTlsOptions = new Map<number, tls.ConnectionOptions>();
+  private readonly zeroLingerIds = new Set<number>();
 
   constructor(
     private readonly platform: { OS: 'android' | 'ios' },
@@ -60,12 +61,17 @@ export class MockTcpSocketsModule {
     this.findSocket(id)?.setNoDelay(isEnabled);
   }
 
+  setZeroLinger(id: number) {
+    this.zeroLingerIds.add(id);
+  }
+
   /** Discards unsent data, as on Android. */
   end(id: number) {
     const socket = this.isIos() ? this.findSocket(id) : this.sockets.get(id);
     if (!socket) return;
     this.sockets.delete(id);
-    socket.destroy();
+    if (this.zeroLingerIds.delete(id)) socket.resetAndDestroy();
+    else socket.destroy();
     this.sendEvent('close', { id });
   }
 

@@ -114,7 +114,7 @@ export class SecureChannel {
    */
   close(error: Error = new ChannelError('aborted', 'client closed the channel')): void {
     if (!this.isLastRequestAnswered) {
-      this.transport.abort(error);
+      this.transport.reset(error);
       return;
     }
     if (this.isOpen) this.writeRequest('CLO', CloseSecureChannelService, {}, { timeoutMs: 0 });

@@ -14,7 +14,7 @@ import { FrameReader } from './FrameReader';
 interface TransportListener {
   /** An exception closes the connection. */
   onChunk(chunk: Uint8Array): void;
-  /** Called exactly once, also for `close` and `abort`. */
+  /** Called exactly once, also for `close` and `reset`. */
   onClose(error: Error): void;
 }
 
@@ -47,7 +47,7 @@ export class TransportConnection {
       {
         onData: (bytes) => this.handleData(bytes),
         onClose: (error) =>
-          this.abort(
+          this.reset(
             new ChannelError('connectionClosed', error?.message ?? 'server closed the socket'),
           ),
       },
@@ -60,7 +60,7 @@ export class TransportConnection {
     return new Promise((resolve, reject) => {
       if (this.closeError) throw this.closeError;
       const timer = setTimeout(
-        () => this.abort(new ChannelError('timeout', `Hello exceeded timeoutMs ${timeoutMs}`)),
+        () => this.reset(new ChannelError('timeout', `Hello exceeded timeoutMs ${timeoutMs}`)),
         timeoutMs,
       );
       this.pendingHello = { timer, resolve, reject };
@@ -79,7 +79,7 @@ export class TransportConnection {
   }
 
   /** Like `close`, but discards the frames that have not reached the server. */
-  abort(error: Error): void {
+  reset(error: Error): void {
     this.socket?.abort();
     this.reportClose(error);
   }
@@ -104,7 +104,7 @@ export class TransportConnection {
     try {
       this.frameReader.pushBytes(bytes);
     } catch (error) {
-      this.abort(error as Error);
+      this.reset(error as Error);
     }
   }
 

@@ -26,10 +26,23 @@ it.each([
   expect(parseFirstRow(createHistoryResult(typeName, [value])).Value).toBe(expectedText);
 });
 
-it.each(['=1+1', '+1', '-1', '@SUM(A1)', '\t=1', ' =1', '=1+1\nsecond line'])(
+it.each(['=1+1', '+1', '-1', '@SUM(A1)', '\t1', ' =1', '=1+1\nsecond line'])(
   'keeps the text %j from becoming a formula',
   (text) => {
     expect(parseFirstRow(createHistoryResult('String', [text])).Value).toBe(`'${text}`);
+  },
+);
+
+it.each([
+  ['x;=1+1', "x;'=1+1"],
+  ['x\t@SUM(A1)', "x\t'@SUM(A1)"],
+  ['x\n +1;-2', "x\n' +1;'-2"],
+  ['x;"=1+1"', `x;'"=1+1"`],
+  ['a=1; b=2', 'a=1; b=2'],
+])(
+  'keeps the parts of %j from becoming formulas when a spreadsheet splits it',
+  (text, expectedText) => {
+    expect(parseFirstRow(createHistoryResult('String', [text])).Value).toBe(expectedText);
   },
 );
 

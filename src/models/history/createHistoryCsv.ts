@@ -12,6 +12,12 @@ const COLUMN_NAMES = ['Timestamp', 'Variable', 'Value', 'Unit', 'Status'];
 const BYTE_ORDER_MARK = '\ufeff';
 /** Papa Parse's default pattern misses a formula that has leading spaces or a line break. */
 const FORMULA_PATTERN = /^(\s*[=+\-@]|[\t\r])/;
+/** Where the list separator is a semicolon, Excel splits at these even inside a quoted cell. */
+const SEPARATOR_BEFORE_FORMULA_PATTERN = /[;\t\r\n](?=[ "]*[=+\-@])/g;
+
+function escapeInnerFormulas(text: string): string {
+  return text.replace(SEPARATOR_BEFORE_FORMULA_PATTERN, (separator) => `${separator}'`);
+}
 
 /** Papa Parse escapes only strings, so a negative number must not be passed as one. */
 function getValueCell(dataValue: DataValue): string | number | bigint {
@@ -19,7 +25,9 @@ function getValueCell(dataValue: DataValue): string | number | bigint {
   if (value === null || isBadStatus(statusCode)) return '';
   if (typeof value === 'bigint') return value;
   const text = formatValue(dataValue);
-  return isNumericType(builtInType) && Number.isFinite(value) ? Number(text) : text;
+  return isNumericType(builtInType) && Number.isFinite(value)
+    ? Number(text)
+    : escapeInnerFormulas(text);
 }
 
 /** Returns one row for each value, oldest first. docs/events.md describes the format. */
@@ -28,9 +36,9 @@ export function createHistoryCsv({ values, variableName, details }: HistoryResul
     const timeMs = getSampleTimeMs(dataValue);
     return [
       timeMs === null ? '' : new Date(timeMs).toISOString(),
-      variableName,
+      escapeInnerFormulas(variableName),
       getValueCell(dataValue),
-      details.unit,
+      escapeInnerFormulas(details.unit ?? ''),
       getStatusName(dataValue.statusCode),
     ];
   });

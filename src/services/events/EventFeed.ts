@@ -75,6 +75,7 @@ export class EventFeed {
       onRefreshEnd: () =>
         this.applyChange(() => {
           log.endRefresh(session.serverId);
+          this.attemptIndex = 0;
           this.status = { state: 'subscribed' };
         }),
       onRefreshRefused: (refreshRefusal) =>

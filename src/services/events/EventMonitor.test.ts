@@ -197,6 +197,18 @@ describe('failures', () => {
     expect(app.getAlarms()).toMatchObject([{ session: null }]);
   });
 
+  it('restarts the backoff after a subscription has worked', async () => {
+    const app = await startWithAlarm();
+
+    for (let lossIndex = 0; lossIndex < 2; lossIndex++) {
+      const { listener } = [...app.opcUaServer.eventSource.subscriptions].at(-1);
+      listener.onError(new ServiceError(StatusCodes.BadNoSubscription, 'subscription is lost'));
+      await flushEvents(1_000);
+    }
+
+    expect(app.getStatus()).toEqual({ state: 'subscribed' });
+  });
+
   it('leaves no retry timer after stop', async () => {
     const app = await startMonitor();
     app.opcUaServer.refuseNextRequest('subscribeToEvents', StatusCodes.BadTooManySubscriptions);

@@ -111,3 +111,6 @@ export interface DataValue extends Variant {
   sourceTimestampMs: number | null;
   serverTimestampMs: number | null;
 }
+
+/** The ValueRank of a value that is not an array (OPC 10000-3 §5.6.2). */
+export const SCALAR_VALUE_RANK = -1;

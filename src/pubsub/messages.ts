@@ -25,8 +25,6 @@ export interface FieldLayout {
   isConcreteStructure?: boolean;
 }
 
-export const SCALAR_VALUE_RANK = -1;
-
 /** The fields of a DataSet in order, from the publisher's metadata or from the user. */
 export interface DataSetLayout {
   majorVersion: number | null;

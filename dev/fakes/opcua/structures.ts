@@ -1,4 +1,9 @@
-import type { ExtensionObject, LocalizedText, NodeId } from '@/opcua/builtInTypes';
+import {
+  type ExtensionObject,
+  type LocalizedText,
+  type NodeId,
+  SCALAR_VALUE_RANK,
+} from '@/opcua/builtInTypes';
 import type { BinaryWriter } from '@/opcua/encoding/BinaryWriter';
 import { packExtensionObject } from '@/opcua/encoding/extensionObject';
 import { encodeNodeId } from '@/opcua/encoding/nodeIdCodec';
@@ -6,7 +11,6 @@ import { encodeLocalizedText } from '@/opcua/encoding/textCodecs';
 import { StructureType } from '@/opcua/generated/enumerations';
 import { NodeIds } from '@/opcua/generated/NodeIds';
 
-const SCALAR_VALUE_RANK = -1;
 const UNECE_NAMESPACE_URI = 'http://www.opcfoundation.org/UA/units/un/cefact';
 const NO_UNIT_ID = -1;
 

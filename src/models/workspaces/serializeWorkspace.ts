@@ -2,7 +2,7 @@ import { UserError } from '@/lib/UserError';
 import { type WorkspaceDocument, workspaceDocumentSchema } from '@/models/records/workspace';
 
 /** Android cannot read an AsyncStorage row that exceeds its 2 MiB cursor window. */
-export const MAX_WORKSPACE_BYTE_LENGTH = 1_900_000;
+const MAX_WORKSPACE_BYTE_LENGTH = 1_900_000;
 
 /**
  * Returns the JSON text to store. Throws for a document that the next start could not load: a

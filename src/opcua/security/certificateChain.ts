@@ -3,7 +3,7 @@ import type { CryptoProvider } from '@/platform/crypto';
 import type { ServerCertificate } from '../connectionTypes';
 import { ChannelError } from '../errors';
 
-const DER_SEQUENCE_TAG = 0x30;
+export const DER_SEQUENCE_TAG = 0x30;
 const DER_LONG_LENGTH_FLAG = 0x80;
 
 /**

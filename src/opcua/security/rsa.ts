@@ -5,7 +5,7 @@ import type { ServerCertificate } from '../connectionTypes';
 import { ChannelError } from '../errors';
 import type { AsymmetricSuite, RsaEncryptionAlgorithm } from './securityPolicies';
 
-const MAX_KEY_BIT_LENGTH = 4096;
+export const MAX_KEY_BIT_LENGTH = 4_096;
 
 /** Throws a `ChannelError` unless the certificate has an RSA key of a length that `suite` allows. */
 export function importServerKey(

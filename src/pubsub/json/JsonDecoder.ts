@@ -1,4 +1,4 @@
-import { BuiltInType } from '@/opcua/builtInTypes';
+import { BuiltInType, SCALAR_VALUE_RANK } from '@/opcua/builtInTypes';
 
 import { findBuiltInType } from '../fieldValues';
 import {
@@ -9,7 +9,6 @@ import {
   type LayoutProvider,
   type MessageDecoder,
   type NetworkMessage,
-  SCALAR_VALUE_RANK,
 } from '../messages';
 import { UnreadableMessageError } from '../UnreadableMessageError';
 import { decodeJsonField, decodeJsonFields } from './decodeJsonFields';

@@ -1,6 +1,7 @@
 import { base64 } from '@scure/base';
 import { stringify as stringifyLosslessJson } from 'lossless-json';
 
+import { clamp } from '@/lib/clamp';
 import {
   BuiltInType,
   type BuiltInTypeId,
@@ -112,7 +113,7 @@ export function decodeDateTime(json: unknown): number {
   // ECMAScript defines parsing for three fraction digits only.
   const timeMs = Date.parse(decodeString(json).replace(/(\.\d{3})\d+/, '$1'));
   if (Number.isNaN(timeMs)) rejectValue(json, 'DateTime');
-  return Math.min(Math.max(timeMs, MIN_DATE_TIME_MS), MAX_DATE_TIME_MS);
+  return clamp(timeMs, MIN_DATE_TIME_MS, MAX_DATE_TIME_MS);
 }
 
 function decodeByteString(json: unknown): Uint8Array {

@@ -2,6 +2,7 @@ import {
   BuiltInType,
   type BuiltInTypeId,
   type DataValue,
+  SCALAR_VALUE_RANK,
   type ScalarValue,
   type Variant,
 } from '@/opcua/builtInTypes';
@@ -10,7 +11,7 @@ import { DecodingError } from '@/opcua/encoding/DecodingError';
 import { decodeVariant, getScalarDecoder } from '@/opcua/encoding/variantCodec';
 
 import { convertVariantField } from '../fieldValues';
-import { type FieldLayout, SCALAR_VALUE_RANK } from '../messages';
+import { type FieldLayout } from '../messages';
 import { UnreadableMessageError } from '../UnreadableMessageError';
 
 /** open62541 omits the count that the standard puts before the dimensions of a matrix. */

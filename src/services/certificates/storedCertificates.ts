@@ -7,6 +7,7 @@ import type { CertificateCredentials } from '@/opcua/connectionTypes';
 import type { FileProvider } from '@/platform/files';
 import type { Platform } from '@/platform/Platform';
 import type { SecretStore } from '@/platform/storage';
+import { storeSecret } from '@/services/storage/storeSecret';
 
 /** Decodes the PEM that the app wrote itself, so that connecting does not load node-forge. */
 export function decodeCertificateChain(certPem: string): [Uint8Array, ...Uint8Array[]] {
@@ -18,12 +19,10 @@ export function decodeCertificateChain(certPem: string): [Uint8Array, ...Uint8Ar
 
 /** Stores the private key under a new reference, and returns the record to save. */
 export async function storeCertificateKey(
-  { crypto, secrets }: Pick<Platform, 'crypto' | 'secrets'>,
+  platform: Pick<Platform, 'crypto' | 'secrets'>,
   { privateKeyPem, ...certificate }: CertificateBundle,
 ): Promise<ClientCertificate> {
-  const keyRef = crypto.createUuid();
-  await secrets.setSecret(keyRef, privateKeyPem);
-  return { ...certificate, keyRef };
+  return { ...certificate, keyRef: await storeSecret(platform, privateKeyPem) };
 }
 
 /** Resolves to `null` when the private key is missing. */

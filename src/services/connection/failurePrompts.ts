@@ -2,6 +2,7 @@ import type { ConnectionFailure } from '@/models/connection/ConnectionFailure';
 import type { Server } from '@/models/records/server';
 import { normalizeEndpointUrl, parseEndpointUrl } from '@/opcua/endpointUrl';
 import { loadCertificateDetails } from '@/services/certificates/loadCertificateDetails';
+import { storeSecret } from '@/services/storage/storeSecret';
 import type { LoginRequest } from '@/stores/promptStore';
 
 import type { ConnectionContext } from './ConnectionContext';
@@ -47,8 +48,7 @@ async function promptForPassword(
 ): Promise<boolean> {
   const password = await promptQueue.askPassword(getLoginRequest(server), signal);
   if (password === null) return false;
-  const passwordRef = platform.crypto.createUuid();
-  await platform.secrets.setSecret(passwordRef, password);
+  const passwordRef = await storeSecret(platform, password);
   updateServerRecord(workspaceRepository, server, { passwordRef });
   return true;
 }

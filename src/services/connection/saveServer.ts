@@ -8,6 +8,7 @@ import {
   type ServerFormOutput,
 } from '@/models/servers/serverForm';
 import { storeCertificateKey } from '@/services/certificates/storedCertificates';
+import { storeSecret } from '@/services/storage/storeSecret';
 
 import type { ConnectionContext } from './ConnectionContext';
 
@@ -18,9 +19,7 @@ async function storeNewSecrets(
   { authType, password, userCertificate }: ServerFormOutput,
 ): Promise<NewSecrets> {
   if (authType === 'username' && password !== '') {
-    const passwordRef = platform.crypto.createUuid();
-    await platform.secrets.setSecret(passwordRef, password);
-    return { passwordRef };
+    return { passwordRef: await storeSecret(platform, password) };
   }
   if (authType === 'certificate' && userCertificate && 'privateKeyPem' in userCertificate) {
     return { userCertificate: await storeCertificateKey(platform, userCertificate) };

@@ -1,6 +1,6 @@
 import type { ServerSession } from '@/models/connection/ServerSession';
 import type { VariableAttributes, VariableDetails } from '@/models/nodes/variableDetails';
-import type { DataValue, NodeId } from '@/opcua/builtInTypes';
+import { type DataValue, type NodeId, SCALAR_VALUE_RANK } from '@/opcua/builtInTypes';
 import type { DataTypeInfo } from '@/opcua/dataTypes/dataTypeInfo';
 import { getPropertyEnumValues } from '@/opcua/dataTypes/readDataTypes';
 import { unpackExtensionObject } from '@/opcua/encoding/extensionObject';
@@ -10,7 +10,6 @@ import type { OpcUaServices } from '@/opcua/OpcUaClient';
 
 import { readAttributes, readValues } from './readAttributes';
 
-const SCALAR_VALUE_RANK = -1;
 /** The properties of analog and multi-state variables (OPC 10000-8 §5.3.2, §5.3.3). */
 const PROPERTY_NAMES = ['EngineeringUnits', 'EURange', 'EnumStrings', 'EnumValues'];
 

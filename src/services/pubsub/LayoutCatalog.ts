@@ -1,13 +1,12 @@
 import { areVersionsDifferent } from '@/models/pubsub/fieldAddress';
 import type { RawDataLayout } from '@/models/records/pubSub';
-import { BuiltInType } from '@/opcua/builtInTypes';
+import { BuiltInType, SCALAR_VALUE_RANK } from '@/opcua/builtInTypes';
 import { MAX_FIELD_COUNT } from '@/pubsub/limits';
 import {
   type DataSetLayout,
   type DataSetMetadata,
   type DataSetWriterId,
   type LayoutProvider,
-  SCALAR_VALUE_RANK,
   type WriterGroupAddress,
 } from '@/pubsub/messages';
 import { getDataTopics } from '@/pubsub/mqttTopics';

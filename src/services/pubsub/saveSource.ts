@@ -1,9 +1,9 @@
 import { upsertRecord } from '@/lib/records';
 import type { SourceFormResult } from '@/models/pubsub/sourceForm';
 import type { MqttSource, PubSubSource } from '@/models/records/pubSub';
+import { storeSecret } from '@/services/storage/storeSecret';
 
 import type { PubSubContext } from './PubSubContext';
-import { storeSecret } from './sourceSecrets';
 
 type SaveContext = Pick<PubSubContext, 'platform' | 'workspaceRepository'>;
 

@@ -2,6 +2,7 @@ import { updateRecord } from '@/lib/records';
 import { parseSecurityKeys } from '@/models/pubsub/securityKeys';
 import type { MqttSource, PubSubSource } from '@/models/records/pubSub';
 import type { SecurityKeys } from '@/pubsub/uadp/messageSecurity';
+import { storeSecret } from '@/services/storage/storeSecret';
 
 import type { PubSubContext } from './PubSubContext';
 import { SourceError } from './SourceError';
@@ -47,16 +48,6 @@ export async function loadBrokerPassword(
     updateSource(context, source, { allowUnencryptedPassword: true });
   }
   throw new SourceError({ reason: 'passwordUnencrypted' });
-}
-
-/** Stores `secret` under a new reference, and returns that. */
-export async function storeSecret(
-  { crypto, secrets }: PubSubContext['platform'],
-  secret: string,
-): Promise<string> {
-  const secretRef = crypto.createUuid();
-  await secrets.setSecret(secretRef, secret);
-  return secretRef;
 }
 
 export function updateSource(

@@ -2,6 +2,7 @@ import forge from 'node-forge';
 
 import { UserError } from '@/lib/UserError';
 import type { CertificateImport, ImportOutcome } from '@/models/certificates/CertificateImport';
+import { MAX_KEY_BIT_LENGTH } from '@/opcua/security/rsa';
 import type { CryptoProvider } from '@/platform/crypto';
 
 import { createCertificateBundle, readCertificateDetails } from './certificateFields';
@@ -16,7 +17,6 @@ import {
 const { pki, util } = forge;
 
 const MIN_KEY_BIT_LENGTH = 2_048;
-const MAX_KEY_BIT_LENGTH = 4_096;
 const KEY_MISMATCH_MESSAGE =
   'The private key does not belong to the certificate. Choose the two files that were created together.';
 

@@ -1,7 +1,7 @@
 import forge from 'node-forge';
 
 import { UserError } from '@/lib/UserError';
-import { getLeafCertificate } from '@/opcua/security/certificateChain';
+import { DER_SEQUENCE_TAG, getLeafCertificate } from '@/opcua/security/certificateChain';
 import type { PickedFile } from '@/platform/files';
 
 import { decryptPemKey, decryptPkcs12, decryptPkcs8Key, PassphraseError } from './decryptContents';
@@ -15,7 +15,6 @@ import {
 
 const { asn1, pem, pki, util } = forge;
 
-const DER_SEQUENCE_TAG = 0x30;
 export const NOT_RSA_MESSAGE =
   'The key is not an RSA key. The OPC UA security policies that the app supports all need RSA.';
 
@@ -120,11 +119,11 @@ export function readCertificateFile(
     contents = readContents(bytes, passphrase);
   } catch (error) {
     if (error instanceof UserError || error instanceof PassphraseError) throw error;
-    throw new UserError(`"${fileName}" is cut off or damaged. Export it again.`);
+    throw new UserError(`“${fileName}” is cut off or damaged. Export it again.`);
   }
   if (contents.certificates.length + contents.privateKeys.length === 0) {
     throw new UserError(
-      `"${fileName}" holds no certificate or private key. Choose a DER or PKCS#12 file, or a PEM file in UTF-8.`,
+      `“${fileName}” holds no certificate or private key. Choose a DER or PKCS#12 file, or a PEM file in UTF-8.`,
     );
   }
   return contents;

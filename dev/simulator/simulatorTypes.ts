@@ -38,6 +38,8 @@ export interface SimulatorOptions {
   /** Inserts a namespace at index 2, which increments every higher index. */
   hasExtraNamespace?: boolean;
   testNodes?: TestNodeSet[];
+  /** Defaults to `LARGE_FOLDER_CHILD_COUNT`. */
+  largeFolderChildCount?: number;
 }
 
 export interface SimulatorIdentity {

@@ -26,7 +26,7 @@ import {
   TestNodeIds,
 } from '../model/nodeIds';
 import type { TagDefinition } from '../model/tags';
-import type { TestNodeSet } from '../simulatorTypes';
+import type { SimulatorOptions } from '../simulatorTypes';
 
 /** Each array variable starts with two copies of the scalar. */
 const INITIAL_SCALARS: Record<Exclude<BuiltInTypeName, 'Null'>, unknown> = {
@@ -118,12 +118,16 @@ function createMixedTag(childIndex: number): TagDefinition {
   }
 }
 
-function addLargeFolder(line: LineAddressSpace, parent: UAObject): void {
+function addLargeFolder(
+  line: LineAddressSpace,
+  parent: UAObject,
+  { largeFolderChildCount = LARGE_FOLDER_CHILD_COUNT }: SimulatorOptions,
+): void {
   const folder = parent.namespace.addFolder(parent, {
     nodeId: line.resolveNodeId(TestNodeIds.largeFolder),
     browseName: 'LargeFolder',
   });
-  for (let childIndex = 0; childIndex < LARGE_FOLDER_CHILD_COUNT; childIndex++) {
+  for (let childIndex = 0; childIndex < largeFolderChildCount; childIndex++) {
     addTag(
       line,
       { parent: folder, nodeId: getLargeFolderChildId(childIndex), browseName: `Tag${childIndex}` },
@@ -147,10 +151,10 @@ const BUILDERS = {
   longHistory: addLongHistory,
 };
 
-export function addTestNodes(line: LineAddressSpace, nodeSets: TestNodeSet[]): void {
+export function addTestNodes(line: LineAddressSpace, options: SimulatorOptions): void {
   const folder = line.getNamespace('test').addFolder(line.addressSpace.rootFolder.objects, {
     nodeId: line.resolveNodeId(TestNodeIds.folder),
     browseName: 'Test',
   });
-  nodeSets.forEach((nodeSet) => BUILDERS[nodeSet](line, folder));
+  options.testNodes?.forEach((nodeSet) => BUILDERS[nodeSet](line, folder, options));
 }

@@ -53,7 +53,7 @@ export function buildAddressSpace(
   }
   addStructures(line);
   addMethods(line);
-  if (options.testNodes) addTestNodes(line, options.testNodes);
+  if (options.testNodes) addTestNodes(line, options);
 
   return {
     ...addAlarms(line),

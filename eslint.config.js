@@ -17,10 +17,7 @@ const LAYERS = [
 ];
 const REACT_FREE_LAYERS = ['services', 'stores', 'models', 'pubsub', 'opcua', 'lib'];
 
-const SHIPPED_FILES = ['index.ts', 'app/**', 'src/**', 'modules/**'].map((pattern) => [
-  pattern,
-  '**/*.{ts,tsx}',
-]);
+const SHIPPED_FILES = ['index.ts', 'app/**', 'src/**'].map((pattern) => [pattern, '**/*.{ts,tsx}']);
 const TEST_FILES = ['**/*.test.{ts,tsx}', 'tests/**'];
 
 const SHIPPED_IMPORT_BANS = [
@@ -70,6 +67,8 @@ module.exports = defineConfig([
   globalIgnores(['**/dist/', '**/.expo/', 'android/', 'ios/', 'src/styles/uniwind-types.d.ts']),
   expoConfig,
   {
+    // dev/ and bench/ have their own package.json, from which src/ would count as external.
+    settings: { 'import/internal-regex': '^@/' },
     rules: {
       eqeqeq: ['error', 'always'],
       // tsc checks these, and the plugin parses all of node_modules to do so.
@@ -81,7 +80,6 @@ module.exports = defineConfig([
         'error',
         {
           groups: ['builtin', 'external', 'internal', ['parent', 'sibling', 'index']],
-          pathGroups: [{ pattern: '@/**', group: 'internal' }],
           'newlines-between': 'always',
           alphabetize: { order: 'asc', caseInsensitive: true },
         },

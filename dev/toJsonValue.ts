@@ -1,8 +1,9 @@
+import { base64 } from '@scure/base';
+
 import { formatFloat } from '@/models/values/formatFloat';
 import { formatValue } from '@/models/values/formatValue';
 import { BuiltInType } from '@/opcua/builtInTypes';
 import type { FieldNode, ScalarNode } from '@/opcua/dataTypes/fieldTree';
-import { base64 } from '@scure/base';
 
 function toJsonScalar({ builtInType, value }: ScalarNode): unknown {
   if (value === null || typeof value === 'boolean') return value;

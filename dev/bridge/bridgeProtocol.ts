@@ -1,6 +1,7 @@
+import { z } from 'zod';
+
 import type { TcpErrorReason } from '@/platform/tcp';
 import type { UdpErrorReason } from '@/platform/udp';
-import { z } from 'zod';
 
 export const DEFAULT_BRIDGE_PORT = 8091;
 /** The WebSocket close code with which the preview aborts its TCP socket. */

@@ -1,7 +1,8 @@
-import { TcpError } from '@/platform/tcp';
 import { base64 } from '@scure/base';
 import ipaddr from 'ipaddr.js';
 import type { WebSocket } from 'ws';
+
+import { TcpError } from '@/platform/tcp';
 
 import { ABORT_CLOSE_CODE, type BridgeRequest, type TcpBridgeEvent } from './bridgeProtocol';
 import { nodeTcp } from '../node/nodeTcp';

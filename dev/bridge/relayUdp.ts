@@ -1,7 +1,8 @@
-import { UdpError } from '@/platform/udp';
 import { base64 } from '@scure/base';
 import ipaddr from 'ipaddr.js';
 import type { WebSocket } from 'ws';
+
+import { UdpError } from '@/platform/udp';
 
 import type { BridgeRequest, UdpBridgeEvent } from './bridgeProtocol';
 import { LOOPBACK_INTERFACE } from '../fakes/FakeNetwork';

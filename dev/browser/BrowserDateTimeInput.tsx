@@ -1,6 +1,7 @@
-import type { DateTimeInputProps } from '@/platform/device';
 import { format } from 'date-fns/format';
 import type { CSSProperties, ReactElement } from 'react';
+
+import type { DateTimeInputProps } from '@/platform/device';
 
 // Tailwind does not scan dev/, so the tokens are read as CSS variables.
 const INPUT_STYLE: CSSProperties = {

@@ -1,8 +1,9 @@
+import { base64 } from '@scure/base';
+
 import { createTcpProvider } from '@/platform/createTcpProvider';
 import type { NetworkInterface } from '@/platform/network';
 import { TcpError, type TcpProvider } from '@/platform/tcp';
 import { UdpError, type UdpProvider } from '@/platform/udp';
-import { base64 } from '@scure/base';
 
 import {
   ABORT_CLOSE_CODE,

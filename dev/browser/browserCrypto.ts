@@ -1,3 +1,5 @@
+import forge from 'node-forge';
+
 import type {
   CryptoProvider,
   RsaEncryptionScheme,
@@ -5,7 +7,6 @@ import type {
   RsaPublicKey,
   RsaSignatureScheme,
 } from '@/platform/crypto';
-import forge from 'node-forge';
 
 // node-forge represents bytes as strings with one character for each byte.
 const toBytes = forge.util.binary.raw.decode;

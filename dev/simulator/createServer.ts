@@ -2,8 +2,6 @@ import { mkdirSync, mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
-import { MESSAGE_MODES, SECURITY_POLICIES } from '@/opcua/connectionTypes';
-import { getSecurityPolicyUri } from '@/opcua/security/securityPolicies';
 import {
   fromURI,
   MessageSecurityMode,
@@ -11,6 +9,9 @@ import {
   OPCUAServer,
   RegisterServerMethod,
 } from 'node-opcua';
+
+import { MESSAGE_MODES, SECURITY_POLICIES } from '@/opcua/connectionTypes';
+import { getSecurityPolicyUri } from '@/opcua/security/securityPolicies';
 
 import { listNodesets } from './addressSpace/listNodesets';
 import { isTestLogin } from './logins';

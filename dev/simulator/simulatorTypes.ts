@@ -1,6 +1,7 @@
+import type { OperationLimitsOptions } from 'node-opcua';
+
 import type { NodeId, StatusCode } from '@/opcua/builtInTypes';
 import type { MessageMode, SecurityPolicy } from '@/opcua/connectionTypes';
-import type { OperationLimitsOptions } from 'node-opcua';
 
 import type { AlarmName, PlainEvent } from './model/alarms';
 import type { PackMlStateName } from './model/packMlStates';

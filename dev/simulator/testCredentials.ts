@@ -3,8 +3,9 @@ import { existsSync, linkSync, mkdirSync, readFileSync, rmSync, writeFileSync } 
 import { isIP } from 'node:net';
 import path from 'node:path';
 
-import type { ApplicationCredentials } from '@/opcua/connectionTypes';
 import forge from 'node-forge';
+
+import type { ApplicationCredentials } from '@/opcua/connectionTypes';
 
 const KEY_DIRECTORY = path.join(__dirname, '.keys');
 

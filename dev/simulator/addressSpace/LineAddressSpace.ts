@@ -1,4 +1,3 @@
-import { StatusCodes } from '@/opcua/generated/StatusCodes';
 import {
   type AddressSpace,
   type BaseNode,
@@ -10,6 +9,8 @@ import {
   type UAObjectType,
   type UAVariable,
 } from 'node-opcua';
+
+import { StatusCodes } from '@/opcua/generated/StatusCodes';
 
 import { toVariant } from './variants';
 import { LineNodeIds, NamespaceUris, splitLineNodeId } from '../model/nodeIds';

@@ -1,4 +1,3 @@
-import type { BuiltInTypeName } from '@/opcua/builtInTypes';
 import {
   coerceExpandedNodeId,
   coerceNodeId,
@@ -12,6 +11,8 @@ import {
   type UAObject,
   VariantArrayType,
 } from 'node-opcua';
+
+import type { BuiltInTypeName } from '@/opcua/builtInTypes';
 
 import { addTag } from './addTag';
 import type { LineAddressSpace } from './LineAddressSpace';

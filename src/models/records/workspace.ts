@@ -23,7 +23,8 @@ export const workspaceDocumentSchema = z.object({
   servers: z.array(serverSchema),
   categories: z.array(categorySchema),
   tables: z.array(monitorTableSchema),
-  tags: z.array(tagSchema),
+  // Compiled, because each save validates up to 5,000 tags.
+  tags: z.compile(z.array(tagSchema)),
   sources: z.array(pubSubSourceSchema),
   fields: z.array(pubSubFieldSchema),
   dashboards: z.array(dashboardSchema),

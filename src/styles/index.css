@@ -32,6 +32,7 @@
       --color-chart-series: #27669f;
       --color-success: #3d6e1f;
       --color-warning: #7d5d00;
+      --color-warning-fill: #d99100;
       --color-danger: #b3301f;
     }
 
@@ -48,6 +49,7 @@
       --color-chart-series: #6db3de;
       --color-success: #88b873;
       --color-warning: #f2c53d;
+      --color-warning-fill: #f2c53d;
       --color-danger: #f47c6a;
     }
   }

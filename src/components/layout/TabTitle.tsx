@@ -12,20 +12,20 @@ interface TabTitleProps extends PropsWithChildren {
 /** The large title of a top-level screen. `children` are its trailing buttons. */
 export function TabTitle({ title, subtitle, children }: TabTitleProps): ReactElement {
   return (
-    <View className="flex-row items-center gap-3 px-4 pt-4 pb-3">
-      <View className="min-h-11 flex-1 justify-center">
-        <Text role="heading" variant="title">
+    <View className="gap-0.5 px-4 py-3">
+      <View className="min-h-11 flex-row items-center gap-3">
+        <Text role="heading" variant="title" className="flex-1">
           {title}
         </Text>
-        {typeof subtitle === 'string' ? (
-          <Text variant="secondary" color="foreground-muted">
-            {subtitle}
-          </Text>
-        ) : (
-          subtitle
-        )}
+        {children}
       </View>
-      {children}
+      {typeof subtitle === 'string' ? (
+        <Text variant="secondary" color="foreground-muted">
+          {subtitle}
+        </Text>
+      ) : (
+        subtitle
+      )}
     </View>
   );
 }

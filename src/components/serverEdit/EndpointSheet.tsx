@@ -77,7 +77,7 @@ function EndpointChoices({ endpoints, onSelect, onClose }: EndpointSheetProps): 
             }
             icon={MODE_ICONS[choice.messageMode]}
             accessory={choice === selected && <Icon icon={Check} color="primary" />}
-            className="px-5 py-2"
+            className="min-h-12 px-5 py-1"
             onPress={() => setSelectedIndex(index)}
           />
         ))}

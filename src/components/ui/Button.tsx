@@ -27,6 +27,13 @@ const buttonStyles = tv({
     },
     isDisabled: { true: { container: 'opacity-45' } },
   },
+  compoundVariants: [
+    {
+      variant: ['primary', 'danger'],
+      isDisabled: true,
+      class: { container: 'bg-stale/30 opacity-60' },
+    },
+  ],
 });
 
 const CONTENT_COLORS = {
@@ -64,7 +71,7 @@ export function Button({
   onPress,
 }: ButtonProps): ReactElement {
   const styles = buttonStyles({ variant, size, isDisabled });
-  const color = CONTENT_COLORS[variant];
+  const color = isDisabled ? 'foreground-muted' : CONTENT_COLORS[variant];
   return (
     <HapticPressable
       haptic="impact"

@@ -11,7 +11,7 @@ const cardStyles = tv({
       neutral: 'border-border bg-card',
       info: ['border-chart-series', TONE_TINT_CLASSES.info],
       success: ['border-success', TONE_TINT_CLASSES.success],
-      warning: ['border-warning', TONE_TINT_CLASSES.warning],
+      warning: ['border-warning-fill', TONE_TINT_CLASSES.warning],
       danger: ['border-danger', TONE_TINT_CLASSES.danger],
     },
   },

@@ -8,7 +8,7 @@ import { Icon } from './Icon';
 import { Text } from './Text';
 
 const chipStyles = tv({
-  base: 'min-h-9 flex-row items-center gap-1 rounded-full border px-3.5',
+  base: 'min-h-9 min-w-11 flex-row items-center justify-center gap-1 rounded-full border px-3',
   variants: { isSelected: { true: 'border-foreground bg-foreground', false: 'border-border' } },
 });
 

@@ -8,7 +8,7 @@ export function ChipRow({ children }: PropsWithChildren): ReactElement {
       <ScrollView
         horizontal
         showsHorizontalScrollIndicator={false}
-        contentContainerClassName="gap-2 px-4"
+        contentContainerClassName="gap-1.5 px-4"
       >
         {children}
       </ScrollView>

@@ -11,7 +11,7 @@ const dotStyles = tv({
       neutral: 'bg-stale',
       info: 'bg-chart-series',
       success: 'bg-success',
-      warning: 'bg-warning',
+      warning: 'bg-warning-fill',
       danger: 'bg-danger',
     },
     size: { small: 'size-2', large: 'size-2.5' },

@@ -13,6 +13,6 @@ export const TONE_TINT_CLASSES = {
   neutral: 'bg-stale/12',
   info: 'bg-chart-series/12',
   success: 'bg-success/12',
-  warning: 'bg-warning/12',
+  warning: 'bg-warning-fill/12',
   danger: 'bg-danger/12',
 } as const satisfies Record<Tone, string>;

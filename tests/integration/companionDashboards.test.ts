@@ -187,7 +187,7 @@ describe('Robotics', () => {
 
     expect(readings).toMatchObject({
       'Emergency stop': { dataValue: { value: false }, alarmState: 'normal' },
-      'Operating mode': { valueName: 'AUTOMATIC' },
+      'Operating mode': { valueName: 'Automatic' },
       'Speed override': { dataValue: { value: 80 } },
       A1: { dataValue: { value: expect.any(Number) } },
       Program: { dataValue: { value: 'Pallet_6x4' } },

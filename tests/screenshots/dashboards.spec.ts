@@ -122,7 +122,7 @@ test('generated dashboards', async ({ page, preview, publisher, simulator }) => 
   await clickButtons(page, 'Trust');
   await clickButtons(page, 'Expand Line1');
   await generateDashboard(page, 'Palletizer');
-  await expect(page.getByText('AUTOMATIC')).toBeVisible();
+  await expect(page.getByText('Automatic')).toBeVisible();
   await captureScreenshots(page, 'dashboards/robotics', WIDE_VIEWPORTS);
   await captureScreenshots(page, 'dashboards/robotics');
   await clickButtons(page, 'Back');

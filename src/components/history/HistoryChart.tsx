@@ -8,9 +8,9 @@ import { HapticPressable } from '@/components/ui/HapticPressable';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { clamp } from '@/lib/clamp';
-import { formatSampleTime, type HistoryResult } from '@/models/history/historyResult';
+import { formatSampleTime } from '@/models/history/historyResult';
 import { type ChartPoint, formatMean, type HistorySeries } from '@/models/history/historySeries';
-import { summarizeDataValue } from '@/models/values/formatValue';
+import { formatMeasurement, padDecimals } from '@/models/values/formatMeasurement';
 import { getStatusName } from '@/opcua/statusCodes';
 
 import { ChartPlot } from './ChartPlot';
@@ -18,8 +18,8 @@ import { type SampleProps, SampleStatus } from './SampleStatus';
 
 const MAX_LARGE_VALUE_LENGTH = 7;
 
-function Readout({ dataValue, details }: SampleProps): ReactElement {
-  const text = summarizeDataValue(dataValue, details.dataType.enumValues);
+function Readout({ dataValue, details, decimalCount }: SampleProps): ReactElement {
+  const text = formatMeasurement(dataValue, details.dataType.enumValues, decimalCount);
   return (
     <View accessible testID="chart-readout" className="flex-1">
       <View className="min-h-10 justify-center">
@@ -44,19 +44,19 @@ function Statistic({ label, text }: { label: string; text: string }): ReactEleme
   );
 }
 
-interface HistoryChartProps extends Pick<HistoryResult, 'details'> {
+interface HistoryChartProps extends Omit<SampleProps, 'dataValue'> {
   series: HistorySeries;
 }
 
 /** The chart with its read-out and statistics. The cursor starts on the newest value. */
-export function HistoryChart({ series, details }: HistoryChartProps): ReactElement {
+export function HistoryChart({ series, details, decimalCount }: HistoryChartProps): ReactElement {
   const { points, minPoint, maxPoint } = series;
   const lastIndex = points.length - 1;
   const [requestedIndex, setRequestedIndex] = useState(lastIndex);
   const cursorIndex = clamp(requestedIndex, 0, lastIndex);
   const cursorPoint = points[cursorIndex] as ChartPoint;
   const formatPoint = ({ dataValue }: ChartPoint): string =>
-    summarizeDataValue(dataValue, details.dataType.enumValues);
+    formatMeasurement(dataValue, details.dataType.enumValues, decimalCount);
   const cursorTexts = [
     `${formatPoint(cursorPoint)} ${details.unit ?? ''}`.trim(),
     formatSampleTime(cursorPoint.timeMs),
@@ -78,7 +78,7 @@ export function HistoryChart({ series, details }: HistoryChartProps): ReactEleme
   return (
     <Card className="px-3.5 pt-3 pb-1">
       <View className="-mr-2 mb-2 flex-row">
-        <Readout dataValue={cursorPoint.dataValue} details={details} />
+        <Readout dataValue={cursorPoint.dataValue} details={details} decimalCount={decimalCount} />
         <IconButton
           icon={ChevronLeft}
           accessibilityLabel="Previous value"
@@ -101,7 +101,10 @@ export function HistoryChart({ series, details }: HistoryChartProps): ReactEleme
       {series.kind === 'analog' && (
         <View className="flex-row flex-wrap justify-between gap-x-3">
           {renderExtreme('Min', minPoint)}
-          <Statistic label="Mean" text={formatMean(series) ?? formatPoint(minPoint)} />
+          <Statistic
+            label="Mean"
+            text={padDecimals(formatMean(series) ?? formatPoint(minPoint), decimalCount)}
+          />
           {renderExtreme('Max', maxPoint)}
         </View>
       )}

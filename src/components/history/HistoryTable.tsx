@@ -11,7 +11,7 @@ import { getTruncationCause, getUnreadRange } from '@/models/history/describeHis
 import type { TimeRange } from '@/models/history/historyRange';
 import { formatSampleTime, type HistoryResult } from '@/models/history/historyResult';
 import { createHistorySeries } from '@/models/history/historySeries';
-import { summarizeDataValue } from '@/models/values/formatValue';
+import { formatMeasurement, getColumnDecimalCount } from '@/models/values/formatMeasurement';
 
 import { HistoryChart } from './HistoryChart';
 import { type SampleProps, SampleStatus } from './SampleStatus';
@@ -37,7 +37,11 @@ function TruncationNotice({ result, onReadRange }: HistoryTableProps): ReactElem
   );
 }
 
-const SampleRow = memo(function SampleRow({ dataValue, details }: SampleProps): ReactElement {
+const SampleRow = memo(function SampleRow({
+  dataValue,
+  details,
+  decimalCount,
+}: SampleProps): ReactElement {
   return (
     <View
       accessible
@@ -47,7 +51,7 @@ const SampleRow = memo(function SampleRow({ dataValue, details }: SampleProps): 
         <SampleStatus dataValue={dataValue} />
       </View>
       <Text font="monoMedium" numberOfLines={3} className="max-w-[55%] text-right">
-        {summarizeDataValue(dataValue, details.dataType.enumValues)}
+        {formatMeasurement(dataValue, details.dataType.enumValues, decimalCount)}
       </Text>
     </View>
   );
@@ -57,16 +61,21 @@ const SampleRow = memo(function SampleRow({ dataValue, details }: SampleProps): 
 export function HistoryTable({ result, onReadRange }: HistoryTableProps): ReactElement {
   const { values, details } = result;
   const rows = useMemo(() => [...values].reverse(), [values]);
+  const decimalCount = useMemo(() => getColumnDecimalCount(values), [values]);
   const series = useMemo(() => createHistorySeries(result), [result]);
   return (
     <List
       data={rows}
-      renderItem={({ item }) => <SampleRow dataValue={item} details={details} />}
+      renderItem={({ item }) => (
+        <SampleRow dataValue={item} details={details} decimalCount={decimalCount} />
+      )}
       ListHeaderComponent={
         <>
           <View className="gap-3 px-4">
             <TruncationNotice result={result} onReadRange={onReadRange} />
-            {series && <HistoryChart series={series} details={details} />}
+            {series && (
+              <HistoryChart series={series} details={details} decimalCount={decimalCount} />
+            )}
           </View>
           <ListHeading title={formatCount(values.length, 'value')} />
         </>

@@ -13,6 +13,8 @@ import { getStatusName } from '@/opcua/statusCodes';
 
 export interface SampleProps extends Pick<HistoryResult, 'details'> {
   dataValue: DataValue;
+  /** The result of `getColumnDecimalCount`. */
+  decimalCount: number;
 }
 
 /** The time and the status name of a stored value. */

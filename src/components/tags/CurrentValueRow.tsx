@@ -7,7 +7,7 @@ import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { getStatusColor } from '@/components/values/getStatusColor';
 import type { VariableDetails } from '@/models/nodes/variableDetails';
-import { summarizeDataValue } from '@/models/values/formatValue';
+import { formatMeasurement } from '@/models/values/formatMeasurement';
 import type { DataValue } from '@/opcua/builtInTypes';
 import { getStatusName, isGoodStatus } from '@/opcua/statusCodes';
 
@@ -44,7 +44,7 @@ export function CurrentValueRow({
         )}
       </View>
       <TagValueCell
-        text={summarizeDataValue(dataValue, details.dataType.enumValues)}
+        text={formatMeasurement(dataValue, details.dataType.enumValues)}
         caption={details.unit ?? ''}
         trend={[]}
         isLive={staleLabel === null}

@@ -8,7 +8,7 @@ import { ValueStatus } from '@/components/values/ValueStatus';
 import { hasWriteAccess } from '@/models/nodes/variableDetails';
 import type { Tag } from '@/models/records/monitoring';
 import type { TagLink } from '@/models/tags/tagReading';
-import { summarizeDataValue } from '@/models/values/formatValue';
+import { formatMeasurement } from '@/models/values/formatMeasurement';
 import { BuiltInType } from '@/opcua/builtInTypes';
 
 import { TagValueCell } from './TagValueCell';
@@ -75,7 +75,7 @@ export function TagRowContent({ tag, source }: { tag: Tag; source: TableSource }
         )}
       </View>
       <TagValueCell
-        text={summarizeDataValue(dataValue, details?.dataType.enumValues)}
+        text={formatMeasurement(dataValue, details?.dataType.enumValues)}
         caption={captionParts.filter(Boolean).join(' · ')}
         trend={reading?.trend ?? []}
         isLive={staleLabel === null}

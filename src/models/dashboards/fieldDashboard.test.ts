@@ -36,3 +36,11 @@ it('creates a frame for each writer and one for the alarm log', () => {
     ['Alarms', 1],
   ]);
 });
+
+it('widens an unpaired sparkline to fill its row', () => {
+  const field = { record: createFieldRecord({}), dataValue: createDataValue(2.46) };
+
+  const { frames } = createFieldDashboard('Line', [field, field, field]);
+
+  expect(frames[0].widgets.map(({ w }) => w)).toEqual([3, 3, 6]);
+});

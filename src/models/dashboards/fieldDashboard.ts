@@ -4,6 +4,7 @@ import { getPlottedValue, isFloatingPoint } from '@/models/values/numericTypes';
 import type { DataValue } from '@/opcua/builtInTypes';
 
 import type { DashboardTemplate, FrameTemplate, WidgetTemplate } from './dashboardEdits';
+import { COLUMN_COUNT } from './gridLayout';
 import { listThresholds, suggestScale } from './widgetScale';
 import { DEFAULT_DECIMALS, DEFAULT_LOG_LABEL } from './widgetTypes';
 import { suggestDecimals } from './widgetValue';
@@ -38,6 +39,14 @@ function createFieldWidget({ record, dataValue }: SelectedField): WidgetTemplate
     : { ...settings, type: 'number' };
 }
 
+/** An unpaired sparkline at the end would leave half of its row empty. */
+function widenLastSparkline(frame: FrameTemplate): FrameTemplate {
+  const { widgets } = frame;
+  const lastWidget = widgets[widgets.length - 1];
+  if (widgets.length % 2 === 0 || lastWidget?.type !== 'sparkline') return frame;
+  return { ...frame, widgets: [...widgets.slice(0, -1), { ...lastWidget, w: COLUMN_COUNT }] };
+}
+
 /** Returns a frame for each DataSetWriter of `fields`, followed by an alarm log. */
 export function createFieldDashboard(
   name: string,
@@ -51,5 +60,6 @@ export function createFieldDashboard(
     frame.widgets.push(createFieldWidget(field));
     framesByWriterKey.set(writerKey, frame);
   }
-  return { name, kind: 'pubsub', frames: [...framesByWriterKey.values(), ALARM_FRAME] };
+  const frames = [...framesByWriterKey.values()].map(widenLastSparkline);
+  return { name, kind: 'pubsub', frames: [...frames, ALARM_FRAME] };
 }

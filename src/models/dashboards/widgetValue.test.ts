@@ -12,7 +12,8 @@ describe('formatWidgetValue', () => {
     ['Double', NaN, 'NaN'],
     ['Int32', 148, '148'],
     ['UInt64', 9007199254740993n, '9007199254740993'],
-    ['Boolean', true, 'true'],
+    ['Boolean', true, 'Yes'],
+    ['Boolean', false, 'No'],
     ['String', 'Lager', 'Lager'],
     ['Int16', [1, 2], '[1, 2]'],
   ])('formats the %s %p as %s', (typeName, value, expectedText) => {

@@ -33,6 +33,7 @@ export function formatWidgetValue(
   decimals: number,
   maxLength = Infinity,
 ): string {
+  if (typeof variant.value === 'boolean') return variant.value ? 'Yes' : 'No';
   const number = getNumericValue(variant);
   if (number === null) return summarizeValue(variant);
   const text = isFloatingPoint(variant) ? number.toFixed(decimals) : String(variant.value);

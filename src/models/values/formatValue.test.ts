@@ -73,3 +73,14 @@ it('distinguishes an empty String from a missing value', () => {
 it('hides a value that has a Bad status', () => {
   expect(summarizeDataValue(createValue('Int16', 7, StatusCodes.BadSensorFailure))).toBe('—');
 });
+
+it.each([
+  [[2, 3], '[0, 1, 2; 3, 4, 5]'],
+  [[2, 6], '[0, 1, 2, 3, 4, 5; 6, 7, …]'],
+  [[2, 0], '[]'],
+])('separates the rows of a matrix with dimensions %j', (arrayDimensions, expectedText) => {
+  const length = arrayDimensions.reduce((product, dimension) => product * dimension);
+  const elements = Array.from({ length }, (_, index) => index);
+
+  expect(summarizeValue({ ...createValue('Int32', elements), arrayDimensions })).toBe(expectedText);
+});

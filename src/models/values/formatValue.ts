@@ -84,7 +84,7 @@ export function formatValue({ builtInType, value }: Variant, enumValues?: EnumVa
  * depend on the size of the value.
  */
 export function summarizeValue(
-  { builtInType, value }: Variant,
+  { builtInType, value, arrayDimensions }: Variant,
   enumValues?: EnumValues,
   maxLength = MAX_SUMMARY_LENGTH,
 ): string {
@@ -93,7 +93,7 @@ export function summarizeValue(
       .slice(0, MAX_SUMMARY_ELEMENT_COUNT)
       .map((element) => summarizeValue({ builtInType, value: element }, enumValues));
     if (value.length > elementTexts.length) elementTexts.push('…');
-    return truncateText(`[${elementTexts.join(', ')}]`, maxLength);
+    return truncateText(joinElementTexts(elementTexts, arrayDimensions), maxLength);
   }
   const head = value instanceof Uint8Array ? value.subarray(0, maxLength) : value;
   return truncateText(formatScalar(builtInType, head, enumValues), maxLength) || '""';
@@ -107,6 +107,15 @@ export function summarizeDataValue(
 ): string {
   if (dataValue === null || isBadStatus(dataValue.statusCode)) return NO_VALUE_TEXT;
   return summarizeValue(dataValue, enumValues, maxLength);
+}
+
+/** Separates the rows of a matrix with semicolons, as in `[1, 2; 3, 4]`. */
+function joinElementTexts(elementTexts: string[], arrayDimensions: number[] = []): string {
+  const rowLength = arrayDimensions[arrayDimensions.length - 1] ?? Infinity;
+  const separatedTexts = elementTexts.map((text, index) =>
+    index === 0 ? text : `${index % rowLength === 0 ? ';' : ','} ${text}`,
+  );
+  return `[${separatedTexts.join('')}]`;
 }
 
 function truncateText(text: string, maxLength: number): string {

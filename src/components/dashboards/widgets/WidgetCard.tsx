@@ -9,8 +9,10 @@ import { StateBadge } from './StateBadge';
 import { getHeaderHeight, type WidgetProps } from './widgetProps';
 import { getWidgetState, hasLiveAlarm } from './widgetState';
 
-/** Below this width, the text of a badge would leave no room for the label. */
-const MIN_BADGE_TEXT_WIDTH = 160;
+/** The padding of the card and a badge with text. */
+const BADGE_HEADER_WIDTH = 110;
+const LABEL_GLYPH_WIDTH = 7;
+const MIN_LABEL_WIDTH = 50;
 
 const WidgetLabel = memo(function WidgetLabel({ label }: { label: string }): ReactElement {
   return (
@@ -43,6 +45,7 @@ export function WidgetCard({
   accessory,
   children,
 }: WidgetCardProps): ReactElement {
+  const labelWidth = Math.max(widget.label.length * LABEL_GLYPH_WIDTH, MIN_LABEL_WIDTH);
   return (
     <Card
       testID={`widget-${widget.label}`}
@@ -59,7 +62,7 @@ export function WidgetCard({
           <StateBadge
             state={getWidgetState(status)}
             lastReceivedAtMs={status.lastReceivedAtMs}
-            isCompact={width < MIN_BADGE_TEXT_WIDTH * fontScale}
+            isCompact={width < (BADGE_HEADER_WIDTH + labelWidth) * fontScale}
           />
         )}
         {accessory}

@@ -103,7 +103,7 @@ it('shows the status of a refused call and the result of each argument', async (
   await callMethod();
   await pressControl('Done');
 
-  for (const text of ['BadInvalidArgument', '9 · BadOutOfRange', '1.5 · Good']) {
+  for (const text of ['BadInvalidArgument', 'BadOutOfRange', 'Good']) {
     expect(screen.getByText(text)).toBeVisible();
   }
 });

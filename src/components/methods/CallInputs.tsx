@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { Badge } from '@/components/ui/Badge';
 import { DetailRow } from '@/components/ui/DetailRow';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Section } from '@/components/ui/Section';
@@ -24,15 +25,16 @@ export function CallInputs({ request, statusCodes }: CallInputsProps): ReactElem
         {signature.inputArguments.map(({ name, dataType }, index) => {
           const text = formatInputValue(inputValues[index] as Variant, dataType.enumValues);
           const statusCode = statusCodes?.[index];
-          const hasStatus = statusCode !== undefined;
           return (
-            <DetailRow
-              key={index}
-              label={name}
-              value={hasStatus ? `${text} · ${getStatusName(statusCode)}` : text}
-              valueColor={hasStatus && isBadStatus(statusCode) ? 'danger' : undefined}
-              isMono
-            />
+            <DetailRow key={index} label={name} value={text} isMono>
+              {statusCode !== undefined && (
+                <Badge
+                  label={getStatusName(statusCode)}
+                  tone={isBadStatus(statusCode) ? 'danger' : 'neutral'}
+                  className="ml-2.5 max-w-[60%]"
+                />
+              )}
+            </DetailRow>
           );
         })}
       </RowGroup>

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { Notice } from '@/components/ui/Notice';
+import { RowGroup } from '@/components/ui/RowGroup';
 import { Section } from '@/components/ui/Section';
 import { ValueTree } from '@/components/values/ValueTree';
 import { type CallResult, describeCallOutcome } from '@/models/methods/methodCall';
@@ -17,15 +18,17 @@ export function CallResultView({ result }: { result: CallResult }): ReactElement
       <Notice {...describeCallOutcome(outcome)} />
       {outputValues.length > 0 && (
         <Section key={timeMs} title="Outputs">
-          {outputValues.map((value, index) => (
-            <ValueTree
-              key={index}
-              name={outputArguments[index]?.name ?? `Output ${index + 1}`}
-              value={value}
-              dataType={outputArguments[index]?.dataType}
-              dataTypes={session.dataTypes}
-            />
-          ))}
+          <RowGroup>
+            {outputValues.map((value, index) => (
+              <ValueTree
+                key={index}
+                name={outputArguments[index]?.name ?? `Output ${index + 1}`}
+                value={value}
+                dataType={outputArguments[index]?.dataType}
+                dataTypes={session.dataTypes}
+              />
+            ))}
+          </RowGroup>
         </Section>
       )}
       <CallInputs request={request} statusCodes={response?.inputArgumentResults} />

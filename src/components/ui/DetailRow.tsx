@@ -1,5 +1,5 @@
 import Copy from 'lucide-react-native/icons/copy';
-import type { ReactElement } from 'react';
+import type { PropsWithChildren, ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { useCopyText } from '@/hooks/useCopyText';
@@ -7,7 +7,7 @@ import { useCopyText } from '@/hooks/useCopyText';
 import { IconButton } from './IconButton';
 import { Text, type TextColor } from './Text';
 
-interface DetailRowProps {
+interface DetailRowProps extends PropsWithChildren {
   label: string;
   value: string;
   valueColor?: TextColor;
@@ -15,13 +15,14 @@ interface DetailRowProps {
   isCopyable?: boolean;
 }
 
-/** A label and its value. A value that does not fit beside the label wraps below it. */
+/** A label, its value and `children`. A value that does not fit beside the label wraps below it. */
 export function DetailRow({
   label,
   value,
   valueColor,
   isMono = false,
   isCopyable = false,
+  children,
 }: DetailRowProps): ReactElement {
   const copyText = useCopyText();
   return (
@@ -41,6 +42,7 @@ export function DetailRow({
           {value}
         </Text>
       </View>
+      {children}
       {isCopyable && (
         <IconButton
           icon={Copy}

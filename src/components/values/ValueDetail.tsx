@@ -8,12 +8,14 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { useCopyText } from '@/hooks/useCopyText';
 import type { VariableDetails } from '@/models/nodes/variableDetails';
+import { formatMeasurement } from '@/models/values/formatMeasurement';
 import {
   formatValue,
   MAX_DETAIL_LENGTH,
   NO_VALUE_TEXT,
   summarizeDataValue,
 } from '@/models/values/formatValue';
+import { isFloatingPoint } from '@/models/values/numericTypes';
 import { BuiltInType, type DataValue } from '@/opcua/builtInTypes';
 import type { DataTypeCatalog } from '@/opcua/dataTypes/DataTypeCatalog';
 import { isBadStatus } from '@/opcua/statusCodes';
@@ -34,7 +36,9 @@ interface ValueDetailProps {
 function ScalarCard({ dataValue, details, staleLabel }: ValueDetailProps): ReactElement {
   const copyText = useCopyText();
   const { enumValues } = details.dataType;
-  const text = summarizeDataValue(dataValue, enumValues, MAX_DETAIL_LENGTH);
+  const text = isFloatingPoint(dataValue)
+    ? formatMeasurement(dataValue)
+    : summarizeDataValue(dataValue, enumValues, MAX_DETAIL_LENGTH);
   return (
     <Card className="min-h-17 flex-row items-center bg-background py-3 pr-1 pl-4">
       <View accessible className="flex-1 flex-row flex-wrap items-baseline gap-x-2">
@@ -51,7 +55,7 @@ function ScalarCard({ dataValue, details, staleLabel }: ValueDetailProps): React
       {text !== NO_VALUE_TEXT && (
         <IconButton
           icon={Copy}
-          accessibilityLabel="Copy Value"
+          accessibilityLabel="Copy value"
           onPress={() => copyText('Value', formatValue(dataValue, enumValues))}
         />
       )}
@@ -71,13 +75,15 @@ export function ValueDetail(props: ValueDetailProps): ReactElement {
         <Badge label={staleLabel ?? 'Live'} tone={staleLabel === null ? 'success' : 'neutral'} />
       </View>
       {hasChildren && !isBadStatus(dataValue.statusCode) ? (
-        <ValueTree
-          name={details.unit === null ? 'Value' : `Value (${details.unit})`}
-          value={dataValue}
-          dataTypes={dataTypes}
-          dataType={details.dataType}
-          isStale={staleLabel !== null}
-        />
+        <Card>
+          <ValueTree
+            name={details.unit === null ? 'Value' : `Value (${details.unit})`}
+            value={dataValue}
+            dataTypes={dataTypes}
+            dataType={details.dataType}
+            isStale={staleLabel !== null}
+          />
+        </Card>
       ) : (
         <ScalarCard {...props} />
       )}

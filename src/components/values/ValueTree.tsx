@@ -1,7 +1,7 @@
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 
-import { Card } from '@/components/ui/Card';
-import { Notice } from '@/components/ui/Notice';
+import { Banner } from '@/components/ui/Banner';
 import { SkeletonRows } from '@/components/ui/SkeletonRows';
 import { useFieldTree } from '@/hooks/useFieldTree';
 import type { Variant } from '@/opcua/builtInTypes';
@@ -21,7 +21,7 @@ interface ValueTreeProps {
   isStale?: boolean;
 }
 
-/** Shows an array or a structure as collapsible rows, and a scalar as one row. */
+/** The content of a card: collapsible rows for an array or a structure, one row for a scalar. */
 export function ValueTree({
   value,
   dataTypes,
@@ -31,15 +31,9 @@ export function ValueTree({
 }: ValueTreeProps): ReactElement {
   const { tree, errorMessage } = useFieldTree(value, dataTypes, dataType);
   if (errorMessage !== null) {
-    return <Notice tone="warning" title="The fields could not be loaded" message={errorMessage} />;
+    const message = `The fields could not be loaded. ${errorMessage}`;
+    return <Banner tone="warning" icon={TriangleAlert} message={message} />;
   }
-  return (
-    <Card>
-      {tree ? (
-        <FieldRows name={name} node={tree} depth={0} isStale={isStale} />
-      ) : (
-        <SkeletonRows rowCount={2} />
-      )}
-    </Card>
-  );
+  if (!tree) return <SkeletonRows rowCount={2} />;
+  return <FieldRows name={name} node={tree} depth={0} isStale={isStale} />;
 }

@@ -8,12 +8,15 @@ import { registerApp } from '@/registerApp';
 import { DEFAULT_BRIDGE_PORT } from './bridge/bridgeProtocol';
 import { type BrowserPlatform, createBrowserPlatform } from './browser/createBrowserPlatform';
 import { emulateNativeBehavior } from './browser/emulateNativeBehavior';
+import type { DemoAddresses } from './demo/demoAddresses';
 import { installDemoWorkspace } from './demo/installDemoWorkspace';
 
 declare global {
   interface Window {
     /** Set by Playwright, whose workers each run a bridge. */
     previewBridgePort?: number;
+    /** Set by Playwright, whose simulators use ephemeral ports. */
+    demoAddresses?: DemoAddresses;
     /** The controls for the browser console and Playwright. */
     preview: Pick<BrowserPlatform, 'network' | 'appState'>;
   }
@@ -22,7 +25,7 @@ declare global {
 /** Returns a platform whose storage reads wait until the demo workspace is installed. */
 function createDemoPlatform(platform: Platform): Platform {
   const { storage } = platform;
-  const installation = installDemoWorkspace(platform).catch(console.error);
+  const installation = installDemoWorkspace(platform, window.demoAddresses).catch(console.error);
   return {
     ...platform,
     storage: {

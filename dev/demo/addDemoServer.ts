@@ -52,6 +52,12 @@ const EQUIPMENT = [
   { nodeId: LineNodeIds.palletizer, displayName: 'Palletizer', specs: ['robotics'] },
 ] as const;
 
+/** Turns `tankLevel` into `Tank level`. */
+function formatTagLabel(tagName: string): string {
+  const words = tagName.replace(/[A-Z]/g, ' $&').toLowerCase();
+  return words.charAt(0).toUpperCase() + words.slice(1);
+}
+
 async function addTree(
   { platform, workspaceRepository }: Context,
   workspaceId: string,
@@ -73,7 +79,10 @@ async function addTree(
       );
       const tagNodes = await readTagNodes(
         session,
-        nodes.flatMap((node) => (node ? { tagId: platform.crypto.createUuid(), node } : [])),
+        tagNames.flatMap((tagName, index) => {
+          const node = nodes[index] && { ...nodes[index], displayName: formatTagLabel(tagName) };
+          return node ? { tagId: platform.crypto.createUuid(), node } : [];
+        }),
       );
       workspaceRepository.updateWorkspace(workspaceId, (document) =>
         addTags(addTable(document, table), table.id, session, tagNodes),

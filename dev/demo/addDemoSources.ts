@@ -6,6 +6,8 @@ import {
 import type { PubSubField } from '@/models/records/pubSub';
 import type { WorkspaceDocument } from '@/models/records/workspace';
 
+import type { DemoAddresses } from './demoAddresses';
+
 const UDP_WRITER = { sourceId: 'udp', publisherId: '2234', writerGroupId: 100, dataSetWriterId: 1 };
 const MQTT_WRITER = {
   sourceId: 'mqtt',
@@ -53,6 +55,7 @@ const FRAMES: FrameTemplate[] = [
 /** Adds the simulator's UDP and MQTT publishers, and a dashboard that shows both. */
 export function addDemoSources(
   document: WorkspaceDocument,
+  { udpPort, brokerUrl }: DemoAddresses,
   createId: () => string,
 ): WorkspaceDocument {
   const workspaceId = document.workspace.id;
@@ -64,7 +67,7 @@ export function addDemoSources(
       transport: 'udp',
       encoding: 'uadp',
       address: '0.0.0.0',
-      port: 4841,
+      port: udpPort,
     },
     {
       id: MQTT_WRITER.sourceId,
@@ -72,7 +75,7 @@ export function addDemoSources(
       name: 'Plant broker',
       transport: 'mqtt',
       encoding: 'json',
-      brokerUrl: 'mqtt://127.0.0.1:1883',
+      brokerUrl,
       topic: 'opcua/json/data/#',
       tls: false,
     },

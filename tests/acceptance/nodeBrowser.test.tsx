@@ -93,6 +93,16 @@ it('creates a table for all variables of an object', async () => {
   expect(screen.getAllByText('Good')).toHaveLength(4);
 });
 
+it('suggests the name of the parent for a new table', async () => {
+  await renderCapper();
+  await pressControl('Select HeadHeight', 'checkbox');
+  await pressControl('Add 1 tag to table');
+
+  await pressControl('New table');
+
+  expect(screen.getByLabelText('Table name')).toHaveDisplayValue('Capper');
+});
+
 it('shows the values of tags added to a table without cyclic refresh', async () => {
   await renderCapper({ cyclic: false });
   await pressControl('Select HeadHeight', 'checkbox');

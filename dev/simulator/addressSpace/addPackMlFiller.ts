@@ -1,5 +1,6 @@
-import { StatusCodes } from '@/opcua/generated/StatusCodes';
 import { type ExtensionObject, makeNodeId, Range, type UAObject } from 'node-opcua';
+
+import { StatusCodes } from '@/opcua/generated/StatusCodes';
 
 import { createUnit } from './addTag';
 import { getDescendant, type LineAddressSpace } from './LineAddressSpace';
@@ -72,6 +73,8 @@ export function addPackMlFiller(line: LineAddressSpace): UAObject {
     isForward: false,
     nodeId: makeNodeId(PackMlIds.objectsFolder, packMlIndex),
   });
+  // The simulator implements none of PackML's methods, such as SetMachSpeed.
+  for (const method of filler.getMethods()) line.addressSpace.deleteNode(method);
   line.setValues(filler, values);
   setPackMlState(line, 'Execute');
   return filler;

@@ -86,6 +86,7 @@ export function HistoryScreen({ serverId, initialNodeId }: HistoryScreenProps): 
           serverId={serverId}
           title="Choose a variable"
           nodeClasses={PICKED_NODE_CLASSES}
+          initialNode={choice?.node}
           onSelect={choiceState.chooseNode}
           onClose={() => setIsPickerOpen(false)}
         />

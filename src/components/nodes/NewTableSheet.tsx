@@ -17,6 +17,8 @@ import { addTableToCategory, type NewTableForm, newTableFormSchema } from '@/mod
 export interface TableChoiceProps {
   serverId: string;
   tagCount: number;
+  /** The initial name of a new table. */
+  suggestedName: string;
   /** Whether the tags are being added to the chosen table. */
   isPending: boolean;
   onChoose(table: TargetTable): void;
@@ -26,6 +28,7 @@ export interface TableChoiceProps {
 function NewTableFields({
   serverId,
   tagCount,
+  suggestedName,
   isPending,
   onChoose,
   onClose,
@@ -36,7 +39,7 @@ function NewTableFields({
   );
   const { control, handleSubmit, setValue } = useForm({
     resolver: zodResolver(newTableFormSchema),
-    defaultValues: { name: '', categoryName: categories[0]?.name ?? 'General' },
+    defaultValues: { name: suggestedName, categoryName: categories[0]?.name ?? 'General' },
   });
   const categoryName = useWatch({ control, name: 'categoryName' });
 
@@ -51,7 +54,7 @@ function NewTableFields({
 
   return (
     <>
-      <FormTextField control={control} name="name" label="Table name" autoFocus />
+      <FormTextField control={control} name="name" label="Table name" autoFocus selectTextOnFocus />
       <View className="gap-1">
         <FormTextField
           control={control}

@@ -109,6 +109,7 @@ export function NodeBrowserScreen({ serverId, targetTable }: NodeBrowserScreenPr
         <TableChoiceSheet
           serverId={serverId}
           tagCount={sheet.selection.nodes.length}
+          suggestedName={sheet.selection.nodes[0]?.parent?.displayName ?? ''}
           isPending={isAdding}
           onChoose={(table) => addToTable(sheet.selection, table)}
           onClose={closeSheet}

@@ -1,4 +1,4 @@
-import { type ReactElement, useMemo, useState } from 'react';
+import { type ReactElement, useEffect, useMemo, useState } from 'react';
 import { useStore } from 'zustand';
 
 import { ConnectionPlaceholder } from '@/components/connection/ConnectionPlaceholder';
@@ -22,20 +22,34 @@ interface NodePickerProps {
   serverId: string;
   /** The values of `NodeClass` that can be chosen. Other variables and methods are hidden. */
   nodeClasses: readonly number[];
+  /** The previous choice, which the tree opens at. */
+  initialNode?: BrowsedNode;
   /** Called after `onClose`. `node` is valid only in `session`. */
   onSelect(node: BrowsedNode, session: ServerSession): void;
   onClose(): void;
 }
 
-function NodePicker({ serverId, nodeClasses, onSelect, onClose }: NodePickerProps): ReactElement {
+function NodePicker({
+  serverId,
+  nodeClasses,
+  initialNode,
+  onSelect,
+  onClose,
+}: NodePickerProps): ReactElement {
   const session = useServerSession(serverId);
   const tree = useNodeTree(serverId);
   const isTreeCurrent = useStore(tree.store, (state) => state.session === session);
   const [filterText, setFilterText] = useState('');
+  const [highlightedNode, setHighlightedNode] = useState<BrowsedNode | null>(null);
   const hiddenNodeClasses = useMemo(
     () => LEAF_NODE_CLASSES.filter((nodeClass) => !nodeClasses.includes(nodeClass)),
     [nodeClasses],
   );
+
+  useEffect(() => {
+    if (!isTreeCurrent || !initialNode) return;
+    void tree.expandAncestors(initialNode).then(() => setHighlightedNode(initialNode));
+  }, [tree, isTreeCurrent, initialNode]);
 
   function selectNode(node: BrowsedNode): void {
     onClose();
@@ -68,6 +82,7 @@ function NodePicker({ serverId, nodeClasses, onSelect, onClose }: NodePickerProp
         tree={tree}
         filterText={filterText}
         hiddenNodeClasses={hiddenNodeClasses}
+        highlightedNode={highlightedNode}
         renderNodeRow={renderNodeRow}
         onClearFilter={() => setFilterText('')}
       />

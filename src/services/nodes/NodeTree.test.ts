@@ -44,6 +44,22 @@ it('lists a child with two references once', async () => {
   expect(listNames().filter((name) => name === 'Capper')).toHaveLength(1);
 });
 
+it('lists the equipment before companion folders and standard objects', () => {
+  const expectedNames = ['Line1', 'Machines', 'Server'];
+
+  expect(listNames().filter((name) => expectedNames.includes(name))).toEqual(expectedNames);
+});
+
+it('lists a method after a variable that the server returns later', async () => {
+  const options = { parentId: LineNodeIds.filler, browseName: 'Added' };
+  server.addressSpace.addTag(options, { typeName: 'Int16', value: 0 });
+
+  await expandNodes('Line1', 'Filler');
+
+  const names = listNames();
+  expect(names.slice(names.indexOf('Added'))).toContain('ResetCounters');
+});
+
 it('hides the children of a collapsed node', async () => {
   await expandNodes('Line1');
 

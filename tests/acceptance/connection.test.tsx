@@ -52,6 +52,17 @@ it('shows the failed stage and its cause', async () => {
   expect(screen.getByText('Port 4840 refused the connection')).toBeVisible();
 });
 
+it('focuses the password when the server is edited after a refused login', async () => {
+  await renderConnection({ ...LOGIN_WITHOUT_PASSWORD, allowUnencryptedPassword: true });
+  await pressControl('Connect');
+  await enterText('Password', 'incorrect');
+  await pressControl('Log in');
+
+  await pressControl('Edit server');
+
+  expect(screen.getByLabelText('Password')).toHaveProp('autoFocus', true);
+});
+
 it('counts down to the next attempt', async () => {
   const { opcUaServer } = await renderConnection();
   opcUaServer.reachability = 'portRefused';

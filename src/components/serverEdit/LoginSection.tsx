@@ -6,10 +6,12 @@ import { RowGroup } from '@/components/ui/RowGroup';
 import { Section } from '@/components/ui/Section';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { SwitchRow } from '@/components/ui/SwitchRow';
+import { useConnectionState } from '@/hooks/useConnectionState';
 import { AUTH_TYPE_LABELS } from '@/models/connection/securityLabels';
 import type { Server } from '@/models/records/server';
 import { hasConsentForAddress, hasPasswordForAddress } from '@/models/servers/serverForm';
 import { AUTH_TYPES } from '@/opcua/connectionTypes';
+import { getCurrentFailure } from '@/stores/connectionStore';
 
 import type { ServerForm } from './ServerForm';
 import { UserCertificateField } from './UserCertificateField';
@@ -25,6 +27,7 @@ function UsernameFields({ form: { control }, server }: LoginSectionProps): React
   const consentField = useController({ control, name: 'allowUnencryptedPassword' }).field;
   const typedUrl = useWatch({ control, name: 'endpointUrl' });
   const hasSavedPassword = hasPasswordForAddress(server, typedUrl);
+  const failure = getCurrentFailure(useConnectionState(server?.id ?? ''));
   return (
     <>
       <FormTextField control={control} name="username" label="Username" kind="verbatim" />
@@ -33,11 +36,12 @@ function UsernameFields({ form: { control }, server }: LoginSectionProps): React
         name="password"
         label="Password"
         kind="password"
+        autoFocus={failure?.reason === 'userRejected'}
         placeholder={hasSavedPassword ? 'Saved' : undefined}
         hint={
           hasSavedPassword
             ? 'Leave empty to keep the saved password'
-            : "Kept in this phone's secure storage"
+            : 'Kept in this phone’s secure storage'
         }
       />
       {hasConsentForAddress(server, typedUrl) && (

@@ -41,6 +41,20 @@ it('filters by unacknowledged alarms', async () => {
   expect(screen.getByText('Level above high limit')).toBeVisible();
 });
 
+it('names the event type in the details', async () => {
+  const { opcUaServer } = await renderEvents([]);
+  opcUaServer.addressSpace.addObject({
+    nodeId: 'i=2130',
+    parentId: null,
+    browseName: 'SystemEventType',
+  });
+  await receiveEvents(() => opcUaServer.emitEvents(1));
+
+  await pressControl(/Pallet 1 completed/);
+
+  expect(screen.getByText('SystemEventType')).toBeVisible();
+});
+
 it('filters by severity', async () => {
   await renderEvents(['tankLevelHigh', 'capHopperLow']);
 
@@ -116,7 +130,7 @@ it('names the status of a failed subscription, and retries on request', async ()
   await renderEvents(['tankLevelHigh'], { opcUaServer });
   expect(screen.getByText(/BadTooManySubscriptions/)).toBeVisible();
 
-  await pressControl('Retry');
+  await pressControl('Try again');
   await receiveEvents();
 
   expect(screen.getByText('Level above high limit')).toBeOnTheScreen();

@@ -63,7 +63,7 @@ describe('an existing source with a password', () => {
     platform.secrets.entries.set('password-1', 'stored-password');
     app = await renderApp({ url: '/sources', platform });
     await pressControl('Menu for Plant broker');
-    await pressControl('Edit');
+    await pressControl('Edit source');
   });
 
   it('keeps the password when another setting changes', async () => {

@@ -28,7 +28,7 @@ test('a new user goes from an empty app to a written tag', async ({ page, simula
   });
 
   await test.step('add two tags to a new table', async () => {
-    await clickButtons(page, 'Browse tags', 'Trust', 'Expand Line1', 'Expand Filler');
+    await clickButtons(page, 'Browse nodes', 'Trust', 'Expand Line1', 'Expand Filler');
     await page.getByRole('checkbox', { name: 'Select TankLevel' }).click();
     await page.getByRole('checkbox', { name: 'Select SpeedSP' }).click();
     await clickButtons(page, 'Add 2 tags to table');

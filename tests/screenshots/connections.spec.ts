@@ -144,7 +144,7 @@ test('unencrypted password and wrong clock', async ({ page, preview }) => {
     await clickButtons(page, 'Trust');
     await captureState(page, 'connections/prompt-unencrypted-password', 'Send unencrypted');
     await clickButtons(page, 'Send unencrypted');
-    await captureState(page, 'connections/wrong-clock', "The PLC's clock is wrong");
+    await captureState(page, 'connections/wrong-clock', 'The PLC’s clock is wrong');
   } finally {
     await server.stop();
   }

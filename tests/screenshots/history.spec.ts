@@ -53,7 +53,7 @@ test('failures', async ({ page, faultProxy, openServerScreen }) => {
   await captureState(page, 'history/denied', 'No access to this history');
   replaceResultStatus(faultProxy, 'HistoryRead', StatusCodes.BadInternalError);
   await clickButtons(page, '1 h');
-  await captureState(page, 'history/failed', 'History was not read');
+  await captureState(page, 'history/failed', 'History could not be read');
   await page.goto(getHistoryUrl('ns=3;s=Removed'));
-  await captureState(page, 'history/node-not-found', 'The node was not opened');
+  await captureState(page, 'history/node-not-found', 'The node could not be opened');
 });

@@ -34,14 +34,14 @@ test('failures', async ({ page, preview, faultProxy, openServerScreen }) => {
   await openServerScreen(getMethodUrl(LineNodeIds.loadRecipe));
   await captureState(page, 'methods/unsupported-argument', 'This method cannot be called');
 
-  await clickButtons(page, 'Method: LoadRecipe', 'Expand Line1', 'Expand Filler');
+  await clickButtons(page, 'Method: LoadRecipe');
   await captureState(page, 'methods/picker', 'ResetCounters');
   replaceResultStatus(faultProxy, 'Browse', StatusCodes.BadUserAccessDenied);
   await clickButtons(page, 'Choose ResetCounters');
-  await captureState(page, 'methods/unreadable', 'The method was not read');
+  await captureState(page, 'methods/unreadable', 'The method could not be read');
 
   const stall = faultProxy.stallResponses(({ name }) => name === 'Call');
-  await clickButtons(page, 'Read again', 'Execute', 'Confirm call');
+  await clickButtons(page, 'Try again', 'Execute', 'Confirm call');
   await stall;
   await captureState(page, 'methods/pending', 'Call ResetCounters');
   await preview.unplugNetwork();

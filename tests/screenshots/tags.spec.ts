@@ -88,7 +88,9 @@ test('node browser', async ({ page, preview }) => {
   await captureScreenshots(page, 'browser/variable-details');
   await clickButtons(page, 'Add to table');
   await captureScreenshots(page, 'browser/table-choice');
-  await clickButtons(page, 'New table', 'Create with 1 tag');
+  await clickButtons(page, 'New table');
+  await page.getByLabel('Table name').clear();
+  await clickButtons(page, 'Create with 1 tag');
   await captureScreenshots(page, 'browser/new-table-error');
   await clickButtons(page, 'Cancel');
 
@@ -111,7 +113,7 @@ test('browse failures', async ({ page, preview }) => {
   await captureScreenshots(page, 'browser/root-error');
 
   proxy.clearFaults();
-  await clickButtons(page, 'Load again', 'Expand NetworkSet');
+  await clickButtons(page, 'Try again', 'Expand NetworkSet');
   await expect(page.getByText('Nothing to show here')).toBeVisible();
   replaceServiceResult(proxy, 'Browse', StatusCodes.BadUserAccessDenied);
   await clickButtons(page, 'Expand Line1');

@@ -29,13 +29,13 @@ import { ImportCertificateSheet } from './ImportCertificateSheet';
 const REPLACEMENT_CONSEQUENCE =
   'The current certificate and its key are deleted. Every server must trust the new one before it accepts this app again.';
 const SAVE_FAILURE_MESSAGE =
-  "The key could not be saved in the phone's secure storage. Nothing changed.";
+  'The key could not be saved in the phone’s secure storage. Nothing changed.';
 
 function CertificateSection({ certificate }: { certificate: ClientCertificate }): ReactElement {
   const stored = useStoredCertificate(certificate);
   return (
     <Section
-      title="This app's identity"
+      title="This app’s identity"
       footnote="Share the DER file and add it to the trusted clients of each PLC. The private key never leaves this phone."
     >
       {stored?.isKeyMissing && (

@@ -6,7 +6,7 @@ import { useServices } from '@/hooks/useServices';
 
 const LABELS = {
   disconnected: 'Connect',
-  connecting: 'Connect',
+  connecting: 'Connecting…',
   connected: 'Connect',
   reconnecting: 'Retry now',
   error: 'Connect again',

@@ -81,7 +81,7 @@ export function ConnectionSummary({ server }: { server: Server }): ReactElement 
           </Text>
         )}
         {description.action === 'shareClientCertificate' && clientCertificate && (
-          <Thumbprint label="This app's thumbprint" thumbprint={clientCertificate.thumbprint} />
+          <Thumbprint label="This app’s thumbprint" thumbprint={clientCertificate.thumbprint} />
         )}
       </Notice>
       {lastError.stage && <ConnectStages failedStage={description.stage ?? lastError.stage} />}

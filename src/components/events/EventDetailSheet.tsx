@@ -3,7 +3,9 @@ import type { ReactElement } from 'react';
 import { DetailRow } from '@/components/ui/DetailRow';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Sheet } from '@/components/ui/Sheet';
+import { useDisplayName } from '@/hooks/useDisplayName';
 import { useEvents, useIsEventStale } from '@/hooks/useEvents';
+import { useServerSession } from '@/hooks/useServerSession';
 import { formatDate, formatPreciseTime } from '@/lib/formatTime';
 import type { EventRecord } from '@/models/events/eventRecord';
 import { findRecord } from '@/stores/eventStore';
@@ -21,6 +23,7 @@ export function EventDetailSheet({ initialRecord, onClose }: EventSheetProps): R
   const latestRecord = useEvents((state) => findRecord(state, initialRecord.key));
   const record = latestRecord ?? { ...initialRecord, session: null };
   const { condition, timeMs, eventTypeId } = record;
+  const eventTypeName = useDisplayName(useServerSession(record.serverId), eventTypeId);
   const origin = useEventOrigin(record);
   const isStale = useIsEventStale(record);
   return (
@@ -32,7 +35,7 @@ export function EventDetailSheet({ initialRecord, onClose }: EventSheetProps): R
           value={`${formatDate(timeMs)}, ${formatPreciseTime(timeMs)}`}
           isMono
         />
-        <DetailRow label="Event type" value={eventTypeId} isMono />
+        <DetailRow label="Event type" value={eventTypeName} isMono />
         {condition && (
           <DetailRow label="Condition" value={condition.conditionId} isMono isCopyable />
         )}

@@ -23,7 +23,7 @@ export function useFeedProblem({ server, onChooseSource }: FeedProblemProps): Fe
   const status = useEvents(({ feedStatuses }) => feedStatuses[server.id]);
   const sourceName = server.eventNotifier?.label ?? 'This server';
   const sourceAction = { label: 'Change source', onPress: () => onChooseSource(server.id) };
-  const retryAction = { label: 'Retry', onPress: () => eventMonitor.resubscribe(server.id) };
+  const retryAction = { label: 'Try again', onPress: () => eventMonitor.resubscribe(server.id) };
   switch (status?.state) {
     case 'subscribed': {
       if (status.refreshRefusal === undefined) return null;

@@ -36,11 +36,11 @@ export function MissingHistoryState({
     empty: { label: 'Change range', onPress: onEditRange },
     unsupported: { label: 'Choose another variable', onPress: onChooseVariable },
     denied: { label: 'Edit server', onPress: () => router.navigate(`/server/${serverId}/edit`) },
-    failed: { label: 'Read again', onPress: onRetry },
+    failed: { label: 'Try again', onPress: onRetry },
   };
   return (
     <EmptyState {...ICON_PROPS[kind]} title={title} message={message}>
-      <Button {...buttonProps[kind]} variant="outline" />
+      <Button {...buttonProps[kind]} />
     </EmptyState>
   );
 }

@@ -83,10 +83,10 @@ export function MethodScreen({
       <EmptyState
         icon={CircleAlert}
         iconColor="danger"
-        title="The method was not read"
+        title="The method could not be read"
         message={errorMessage}
       >
-        <Button label="Read again" variant="outline" onPress={readAgain} />
+        <Button label="Try again" onPress={readAgain} />
       </EmptyState>
     );
   }
@@ -110,6 +110,7 @@ export function MethodScreen({
           serverId={serverId}
           title="Choose a method"
           nodeClasses={PICKED_NODE_CLASSES}
+          initialNode={choice?.node}
           onSelect={choiceState.chooseNode}
           onClose={() => setIsPickerOpen(false)}
         />

@@ -26,8 +26,8 @@ export function BranchNoticeRow({ tree, node, depth }: NodeRowProps): ReactEleme
         </View>
         {Boolean(errorMessage) && (
           <Button
-            label="Retry"
-            accessibilityLabel={`Retry ${node.displayName}`}
+            label="Try again"
+            accessibilityLabel={`Try again to load ${node.displayName}`}
             variant="ghost"
             size="small"
             onPress={() => void tree.expandNode(node)}

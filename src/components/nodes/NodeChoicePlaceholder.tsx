@@ -30,7 +30,7 @@ export function NodeChoicePlaceholder({
     <EmptyState
       icon={SearchX}
       iconColor="danger"
-      title="The node was not opened"
+      title="The node could not be opened"
       message={errorMessage}
     >
       {emptyStateProps.children}

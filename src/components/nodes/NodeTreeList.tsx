@@ -76,7 +76,7 @@ function TreePlaceholder({
       title={root.errorMessage ? 'The nodes could not be loaded' : 'No nodes to show'}
       message={root.errorMessage ?? 'Check that the PLC publishes its variables to this user.'}
     >
-      <Button label="Load again" onPress={() => startReload(() => tree.loadTree(session))} />
+      <Button label="Try again" onPress={() => startReload(() => tree.loadTree(session))} />
     </EmptyState>
   );
 }

@@ -74,7 +74,7 @@ export function ServerEditScreen({ server }: { server?: Server }): ReactElement 
       try {
         await saveServer(services, { id: serverId, workspaceId: workspace.id }, output);
       } catch (error) {
-        showError(error, "The login could not be saved in the phone's secure storage.");
+        showError(error, 'The login could not be saved in the phone’s secure storage.');
         return;
       }
       form.reset(form.getValues());

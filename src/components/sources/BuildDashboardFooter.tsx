@@ -41,7 +41,7 @@ export function BuildDashboardFooter({
       onChangeSelection(null);
       router.navigate(`/dashboard/${dashboardId}`);
     } catch (error) {
-      showError(error, 'The dashboard cannot be built.');
+      showError(error, 'The dashboard could not be built.');
     }
   }
 

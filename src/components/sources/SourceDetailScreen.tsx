@@ -62,7 +62,7 @@ export function SourceDetailScreen({ source }: { source: PubSubSource }): ReactE
             <SourceNotices sourceId={source.id} />
             {(fields.length >= MIN_SEARCHABLE_FIELD_COUNT || searchText !== '') && (
               <TextField
-                label={`Search ${formatCount(fields.length, 'field')}`}
+                label={`Filter ${formatCount(fields.length, 'field')}`}
                 kind="verbatim"
                 placeholder="Name"
                 returnKeyType="search"
@@ -80,7 +80,7 @@ export function SourceDetailScreen({ source }: { source: PubSubSource }): ReactE
               icon={SearchX}
               iconColor="foreground-muted"
               title="No matching field"
-              message="Try a shorter part of its name."
+              message="Try a shorter part of the name."
             />
           )
         }

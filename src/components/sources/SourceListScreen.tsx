@@ -25,7 +25,7 @@ export function SourceListScreen(): ReactElement {
 
   return (
     <Screen>
-      <TabTitle title="Sources" subtitle={<NetworkSummary />}>
+      <TabTitle title="Pub/Sub" subtitle={<NetworkSummary />}>
         {sources.length > 0 && (
           <Button
             label="Add"

@@ -53,7 +53,7 @@ export function SourceMenuButton({
             isStopped
               ? { title: 'Start', icon: Play, onPress: () => pubSubReceiver.startSource(id) }
               : { title: 'Stop', icon: Pause, onPress: () => pubSubReceiver.stopSource(id) },
-            { title: 'Edit', icon: Pencil, onPress: () => openSourceEditor(id) },
+            { title: 'Edit source', icon: Pencil, onPress: () => openSourceEditor(id) },
             source.encoding === 'uadp' && {
               title: 'Add RawData layout',
               icon: Binary,

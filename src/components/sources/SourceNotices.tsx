@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { CertificateChangeNotice } from '@/components/connection/CertificateChangeNotice';
-import { Button, type ButtonProps } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
+import { NoticeButton } from '@/components/ui/NoticeButton';
 import { useSourceStatistics, useSourceStatus } from '@/hooks/usePubSub';
 import { useServices } from '@/hooks/useServices';
 import { formatCount } from '@/lib/formatCount';
@@ -13,17 +13,16 @@ import { MAX_FIELD_COUNT } from '@/pubsub/limits';
 import { FAILURE_DESCRIPTIONS, UNREADABLE_MESSAGES } from './sourceProblems';
 import { openSourceEditor } from './sourceRoutes';
 
-export function NoticeButton(props: Pick<ButtonProps, 'label' | 'onPress'>): ReactElement {
-  return <Button variant="outline" size="small" className="grow bg-card" {...props} />;
-}
-
 function FailureNotice({ sourceId }: { sourceId: string }): ReactElement | null {
   const { pubSubReceiver } = useServices();
   const { state, failure } = useSourceStatus(sourceId);
   if (failure === null) return null;
 
   const retryButton = (
-    <NoticeButton label="Try again" onPress={() => pubSubReceiver.startSource(sourceId)} />
+    <NoticeButton
+      label={state === 'reconnecting' ? 'Retry now' : 'Connect again'}
+      onPress={() => pubSubReceiver.startSource(sourceId)}
+    />
   );
   if (failure.certificateChange) {
     return (
@@ -31,7 +30,7 @@ function FailureNotice({ sourceId }: { sourceId: string }): ReactElement | null 
         <CertificateChangeNotice {...failure.certificateChange} />
         <View className="flex-row flex-wrap gap-2">
           <NoticeButton
-            label="Trusted Servers"
+            label="Open Trusted Servers"
             onPress={() => router.navigate('/settings/trusted-servers')}
           />
           {retryButton}

@@ -3,12 +3,12 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Notice } from '@/components/ui/Notice';
+import { NoticeButton } from '@/components/ui/NoticeButton';
 import { Text } from '@/components/ui/Text';
 import { useUpdateWorkspace } from '@/hooks/useUpdateWorkspace';
 import { keepFieldOrder } from '@/models/pubsub/fieldEdits';
 import type { DiscoveredWriter } from '@/stores/pubSubStore';
 
-import { NoticeButton } from './SourceNotices';
 import { openLayoutEditor } from './sourceRoutes';
 
 export function WriterHeader({ writer }: { writer: DiscoveredWriter }): ReactElement {
@@ -24,7 +24,7 @@ export function WriterHeader({ writer }: { writer: DiscoveredWriter }): ReactEle
           tone="info"
           icon={Binary}
           title="Layout needed"
-          message="This writer sends RawData, which has neither names nor types. Enter its fields in the publisher's order."
+          message="This writer sends RawData, which has neither names nor types. Enter its fields in the publisher’s order."
         >
           <NoticeButton
             label="Enter layout"

@@ -22,7 +22,7 @@ const NO_ANSWER: ProblemDescription = {
 
 const UNTRUSTED_BROKER: ProblemDescription = {
   title: 'The broker is not trusted',
-  message: 'Nothing was sent to it. Try again to review its certificate.',
+  message: 'Nothing was sent to it. Connect again to review its certificate.',
 };
 
 export const FAILURE_DESCRIPTIONS: Record<SourceFailureReason, ProblemDescription> = {
@@ -81,12 +81,12 @@ export const FAILURE_DESCRIPTIONS: Record<SourceFailureReason, ProblemDescriptio
   },
   passwordMissing: {
     title: 'Password needed',
-    message: 'This phone has no password for the broker. Try again to enter it.',
+    message: 'This phone has no password for the broker. Connect again to enter it.',
   },
   passwordUnencrypted: {
     title: 'The password was not sent',
     message:
-      'Without TLS, anyone on the network can read it. Turn on TLS, or try again and allow it.',
+      'Without TLS, anyone on the network can read it. Turn on TLS, or connect again and allow it.',
   },
   subscriptionRejected: {
     title: 'The broker refused the topic',

@@ -57,7 +57,7 @@ export function ServerCard({ server, onOpenSheet }: ServerCardProps): ReactEleme
       {categories.length === 0 && (
         <View className="flex-row flex-wrap gap-2 border-t border-border p-3">
           <Button
-            label="Browse tags"
+            label="Browse nodes"
             icon={FolderTree}
             variant="primaryOutline"
             size="small"

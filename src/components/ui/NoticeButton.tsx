@@ -4,5 +4,5 @@ import { Button, type ButtonProps } from './Button';
 
 /** A button on the tinted surface of a `Notice`. */
 export function NoticeButton(props: Pick<ButtonProps, 'label' | 'onPress'>): ReactElement {
-  return <Button {...props} variant="outline" size="small" className="bg-card" />;
+  return <Button {...props} variant="outline" size="small" className="grow bg-card" />;
 }

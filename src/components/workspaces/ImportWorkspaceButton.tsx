@@ -58,7 +58,7 @@ export function ImportWorkspaceButton({
         <ConfirmSheet
           title="Nothing was imported"
           message={state.message}
-          confirmLabel="Choose a file"
+          confirmLabel="Choose file"
           onConfirm={startImport}
           onClose={resetState}
         />

@@ -42,7 +42,7 @@ it('shows both clocks for an expired certificate', () => {
   expect(
     getWarnings({ validToMs: new Date(2025, 5, 1).getTime() }, { clockOffsetMs: -3_600_000 }),
   ).toEqual([
-    "Expired on 1 Jun 2025. This phone's clock says 9 Jan 2027, 12:00:00, the server's 9 Jan 2027, 11:00:00.",
+    'Expired on 1 Jun 2025. This phone’s clock says 9 Jan 2027, 12:00:00, the server’s 9 Jan 2027, 11:00:00.',
   ]);
 });
 

@@ -32,8 +32,8 @@ function getValidityWarning(
       ? `Expired on ${formatDate(validToMs)}`
       : `Not valid before ${formatDateTime(validFromMs)}`;
   const serverClock =
-    clockOffsetMs === undefined ? '' : `, the server's ${formatDateTime(nowMs + clockOffsetMs)}`;
-  return `${problem}. This phone's clock says ${formatDateTime(nowMs)}${serverClock}.`;
+    clockOffsetMs === undefined ? '' : `, the server’s ${formatDateTime(nowMs + clockOffsetMs)}`;
+  return `${problem}. This phone’s clock says ${formatDateTime(nowMs)}${serverClock}.`;
 }
 
 function getHostWarning({ hostNames }: CertificateDetails, host: string): string | null {

@@ -75,7 +75,7 @@ it.each([
   ['does not trust this app yet', undefined],
   ['does not trust this app yet', StatusCodes.BadSecurityChecksFailed],
   ['cannot accept this client certificate', StatusCodes.BadCertificateUseNotAllowed],
-  ["does not know the certificate's issuer", StatusCodes.BadCertificateRevocationUnknown],
+  ['does not know the certificate’s issuer', StatusCodes.BadCertificateRevocationUnknown],
 ])('says that the server %s for the status %s', (expectedText, statusCode) => {
   const { title } = getDescription({ reason: 'clientCertificateRejected', statusCode });
 

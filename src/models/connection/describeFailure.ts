@@ -14,12 +14,12 @@ function describeRejectedUser({ server }: FailureContext): FailureDescription {
     },
     username: {
       title: 'Wrong username or password',
-      remedy: `The server refused the login of "${server.username ?? ''}". The app does not try again by itself, because that could lock the account.`,
+      remedy: `The server refused the login of “${server.username ?? ''}”. The app does not try again by itself, because that could lock the account.`,
     },
     certificate: {
       title: 'User certificate refused',
       remedy:
-        "Add the certificate to the server's trusted users. Some servers need a user certificate that differs from the app's client certificate.",
+        'Add the certificate to the server’s trusted users. Some servers need a user certificate that differs from the app’s client certificate.',
     },
   };
   return { ...descriptions[server.authType], action: 'editServer' };
@@ -29,8 +29,8 @@ function describeRejectedClientCertificate({ failure }: FailureContext): Failure
   const statusName = failure.statusCode === undefined ? '' : getStatusName(failure.statusCode);
   if (/ChainIncomplete|RevocationUnknown/.test(statusName)) {
     return {
-      title: "The server does not know the certificate's issuer",
-      remedy: "Add the certificate authority's certificate and its revocation list to the server.",
+      title: 'The server does not know the certificate’s issuer',
+      remedy: 'Add the certificate authority’s certificate and its revocation list to the server.',
     };
   }
   if (/Invalid|NotAllowed|PolicyCheckFailed|Revoked/.test(statusName)) {
@@ -46,7 +46,7 @@ function describeRejectedClientCertificate({ failure }: FailureContext): Failure
     : 'It closed the connection when the app presented its certificate. ';
   return {
     title: 'The server does not trust this app yet',
-    remedy: `${cause}Add the client certificate to the PLC's trusted clients, or accept it in the server's list of rejected certificates.`,
+    remedy: `${cause}Add the client certificate to the PLC’s trusted clients, or accept it in the server’s list of rejected certificates.`,
     action: 'shareClientCertificate',
   };
 }
@@ -55,8 +55,8 @@ function describeInvalidTime({ failure }: FailureContext): FailureDescription {
   const { clockOffsetMs = 0 } = failure;
   return isClockOffsetLarge(clockOffsetMs)
     ? {
-        title: "The PLC's clock is wrong",
-        remedy: `Its clock is ${formatClockOffset(clockOffsetMs)}, so it takes the app's certificate or request as out of date. Set the PLC's date and time.`,
+        title: 'The PLC’s clock is wrong',
+        remedy: `Its clock is ${formatClockOffset(clockOffsetMs)}, so it takes the app’s certificate or request as out of date. Set the PLC’s date and time.`,
       }
     : {
         title: 'Certificate expired or not yet valid',
@@ -107,7 +107,7 @@ const SERVER_FAILURES = {
   }),
   passwordUnconfirmed: ({ server: { username = '' } }) => ({
     title: 'The server did not confirm the login',
-    remedy: `Some servers refuse a wrong password this way. Check the password of "${username}" and the cable. The app stops trying by itself, because that could lock the account.`,
+    remedy: `Some servers refuse a wrong password this way. Check the password of “${username}” and the cable. The app stops trying by itself, because that could lock the account.`,
     action: 'editServer',
   }),
   userRejected: describeRejectedUser,

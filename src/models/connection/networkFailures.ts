@@ -12,7 +12,7 @@ const SELF_ASSIGNED_PREFIX = '169.254.';
 const NO_ADDRESS: FailureDescription = {
   title: 'The adapter has no address',
   remedy:
-    "Panel networks rarely have DHCP. In the phone's Ethernet settings, set a free static address in the PLC's subnet.",
+    'Panel networks rarely have DHCP. In the phone’s Ethernet settings, set a free static address in the PLC’s subnet.',
 };
 
 /** Returns `null` unless the phone's own IPv4 addressing explains why the server is unreachable. */
@@ -32,12 +32,12 @@ function describeAddressing({ server, interfaces }: FailureContext): FailureDesc
   return isAdapter
     ? {
         title: 'The adapter is on another subnet',
-        remedy: `The adapter has ${subnet}, and ${host} is outside that subnet. Check the server's address, or set a static address in its subnet in the phone's Ethernet settings.`,
+        remedy: `The adapter has ${subnet}, and ${host} is outside that subnet. Check the server’s address, or set a static address in its subnet in the phone’s Ethernet settings.`,
         action: 'editServer',
       }
     : {
         title: 'The phone is on another subnet',
-        remedy: `The phone has ${subnet} on ${INTERFACE_LABELS[likelyInterface.type]}, and ${host} does not answer from there. Plug the adapter into the panel network, or check the server's address.`,
+        remedy: `The phone has ${subnet} on ${INTERFACE_LABELS[likelyInterface.type]}, and ${host} does not answer from there. Plug the adapter into the panel network, or check the server’s address.`,
         action: 'editServer',
       };
 }
@@ -73,7 +73,7 @@ export const NETWORK_FAILURES = {
   noAddress: () => NO_ADDRESS,
   hostNotFound: ({ server }) => ({
     title: 'Host name not found',
-    remedy: `This network cannot resolve "${parseEndpointUrl(server.endpointUrl).host}". Panel networks rarely have DNS, so enter the PLC's IP address.`,
+    remedy: `This network cannot resolve “${parseEndpointUrl(server.endpointUrl).host}”. Panel networks rarely have DNS, so enter the PLC’s IP address.`,
     action: 'editServer',
   }),
   hostUnreachable: describeUnreachableHost,

@@ -47,7 +47,7 @@ export function getUnreadRange(result: HistoryResult): TimeRange | null {
 }
 
 export function describeFailedRead(cause: string): MissingHistory {
-  return { kind: 'failed', title: 'History was not read', message: cause };
+  return { kind: 'failed', title: 'History could not be read', message: cause };
 }
 
 /** Says why `result` has no values. */

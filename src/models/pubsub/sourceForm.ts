@@ -55,7 +55,7 @@ const mqttInputSchema = z
     topic: z
       .string()
       .trim()
-      .min(1, 'Enter a topic, such as opcua/json/data/#')
+      .min(1, 'Enter a topic, such as opcua/#')
       .max(MAX_TOPIC_LENGTH, `Use at most ${MAX_TOPIC_LENGTH} characters`)
       .refine(
         isValidTopicFilter,

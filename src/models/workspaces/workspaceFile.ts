@@ -63,7 +63,7 @@ function checkWidgetCounts({ dashboards, frames, widgets }: WorkspaceDocument): 
     );
     if (dashboardWidgets.length > MAX_WIDGET_COUNT) {
       throw new UserError(
-        `"${name}" has ${dashboardWidgets.length} widgets. A dashboard holds at most ${MAX_WIDGET_COUNT}.`,
+        `“${name}” has ${dashboardWidgets.length} widgets. A dashboard holds at most ${MAX_WIDGET_COUNT}.`,
       );
     }
   }

@@ -14,7 +14,7 @@ function PasswordForm({ prompt }: { prompt: PasswordPrompt }): ReactElement {
       <TextField
         label="Password"
         kind="password"
-        hint="Kept in this phone's secure storage"
+        hint="Kept in this phone’s secure storage"
         autoFocus
         returnKeyType="go"
         value={password}

@@ -14,7 +14,7 @@ export function UnencryptedPasswordSheet({
   return (
     <PromptSheet title="Send the password unencrypted?" prompt={prompt}>
       <Text color="foreground-muted">
-        {`Nothing encrypts the password of "${prompt.request.username}" on this connection, so anyone on the network could read it. Your answer is kept until the address changes.`}
+        {`Nothing encrypts the password of “${prompt.request.username}” on this connection, so anyone on the network could read it. Your answer is kept until the address changes.`}
       </Text>
       <SheetActions
         label="Send unencrypted"

@@ -43,7 +43,7 @@ export function LayoutRowsSection({ control }: LayoutRowsSectionProps): ReactEle
   return (
     <Section
       title="Fields in order"
-      footnote="A wrong type or order gives wrong values, so copy both from the publisher's data set."
+      footnote="A wrong type or order gives wrong values, so copy both from the publisher’s data set."
     >
       {rows.length > 0 && (
         <RowGroup>

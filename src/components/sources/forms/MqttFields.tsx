@@ -94,7 +94,11 @@ export function MqttFields({ form: { control, setValue }, source }: MqttFieldsPr
           name="password"
           label="Password"
           kind="password"
-          hint={hasStoredPassword ? 'Leave empty to keep the saved password.' : undefined}
+          hint={
+            hasStoredPassword
+              ? 'Leave empty to keep the saved password'
+              : 'Kept in this phone’s secure storage'
+          }
         />
       )}
     </>

@@ -58,7 +58,7 @@ export function SourceEditScreen({ workspaceId, source }: SourceEditScreenProps)
       if (source) navigateBack();
       else router.replace(`/source/${sourceId}`);
     } catch (error) {
-      showError(error, 'The password or keys cannot be stored on this phone. Try again.');
+      showError(error, 'The password or keys could not be saved in the phone’s secure storage.');
     }
   }
 
@@ -75,7 +75,7 @@ export function SourceEditScreen({ workspaceId, source }: SourceEditScreenProps)
         />
       }
     >
-      <FormTextField control={control} name="name" label="Name" placeholder="Line multicast" />
+      <FormTextField control={control} name="name" label="Name" placeholder="Pasteurizer" />
       <Field label="Transport">
         <SegmentedControl
           accessibilityLabel="Transport"

@@ -8,7 +8,7 @@ import type { PackMlStateName } from './model/packMlStates';
 import type { TagValue } from './model/tags';
 import type { TestCredentialsOptions } from './testCredentials';
 
-export type TestNodeSet = 'builtInTypes' | 'largeByteString' | 'largeFolder' | 'longHistory';
+type TestNodeSet = 'builtInTypes' | 'largeByteString' | 'largeFolder' | 'longHistory';
 
 export interface SimulatorOptions {
   /** The address to listen on. Defaults to 127.0.0.1. */

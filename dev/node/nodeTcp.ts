@@ -34,8 +34,10 @@ export function createNodeTcp(extraCaPems: string[]): TcpProvider {
           socket instanceof tls.TLSSocket ? new Uint8Array(socket.getPeerCertificate().raw) : null,
       });
     });
-    // Copied into a plain Uint8Array, as on the phone: Buffer overrides `slice` to share memory.
-    socket.on('data', (chunk) => listener.onData(new Uint8Array(chunk)));
+    // Viewed as a plain Uint8Array, as on the phone: Buffer overrides `slice` to share memory.
+    socket.on('data', (chunk) =>
+      listener.onData(new Uint8Array(chunk.buffer, chunk.byteOffset, chunk.byteLength)),
+    );
     socket.on('end', () => listener.onClose(null));
     socket.on('error', (error) => {
       listener.onClose(new TcpError(getErrorReason(socket, error), error.message));

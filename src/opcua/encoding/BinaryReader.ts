@@ -111,7 +111,7 @@ export class BinaryReader {
     const { offset } = this;
     const endOffset = (this.offset = offset + byteCount);
     if (endOffset > this.byteLength) throw this.createLengthError(offset, byteCount);
-    return utf8Decoder.decode(this.bytes.subarray(offset, endOffset));
+    return this.decodeText(offset, endOffset);
   }
 
   /** Skips the next String if its bytes equal those of the String read at `earlierOffset`. */
@@ -185,6 +185,10 @@ export class BinaryReader {
     const value = decodeValue(this);
     this.nestingDepth--;
     return value;
+  }
+
+  protected decodeText(offset: number, endOffset: number): string {
+    return utf8Decoder.decode(this.bytes.subarray(offset, endOffset));
   }
 
   private createLengthError(offset: number, byteCount: number): DecodingError {

@@ -1,6 +1,7 @@
 import type { BinaryReader } from '../encoding/BinaryReader';
 import { decodeExpandedNodeId, decodeNodeId } from '../encoding/nodeIdCodec';
 import type { ServiceCodec } from '../encoding/ServiceCodec';
+import { TextBlockReader } from '../encoding/TextBlockReader';
 import { decodeDistinctText, decodeQualifiedName } from '../encoding/textCodecs';
 import { isNullNodeId } from '../nodeId';
 import type { BrowseOutcome, Reference } from '../serviceTypes';
@@ -40,5 +41,10 @@ export function createBrowseCodec<Request>(
     };
   }
 
-  return { ...service, decodeResponse: (reader) => ({ results: reader.readArray(decodePage) }) };
+  function decodeResponse(reader: BinaryReader): { results: BrowsePage[] } {
+    const resultsReader = new TextBlockReader(reader.readBytes(reader.remainingByteCount));
+    return { results: resultsReader.readArray(decodePage) };
+  }
+
+  return { ...service, decodeResponse };
 }

@@ -17,6 +17,9 @@ import { type TagAction, TagRow } from './TagRow';
 import { type TagSheet, TagSheets } from './TagSheets';
 import type { TableSource } from './useTagReading';
 
+/** Three rows. Rows outside the viewport also render on each poll. */
+const DRAW_DISTANCE = 192;
+
 interface TagListProps {
   server: Server;
   tags: readonly Tag[];
@@ -79,6 +82,7 @@ export function TagList({ server, tags, source }: TagListProps): ReactElement {
       <List
         testID="tag-list"
         data={tags}
+        drawDistance={DRAW_DISTANCE}
         keyExtractor={(tag) => tag.id}
         renderItem={({ item }) => <TagRow tag={item} source={source} onAction={runAction} />}
         ListFooterComponent={GestureHint}

@@ -1,7 +1,16 @@
 import type { LucideIcon } from 'lucide-react-native';
 import Info from 'lucide-react-native/icons/info';
 import Trash from 'lucide-react-native/icons/trash';
-import { memo, type ReactElement, useLayoutEffect, useRef, useState } from 'react';
+import {
+  createContext,
+  memo,
+  type ReactElement,
+  type RefObject,
+  use,
+  useLayoutEffect,
+  useReducer,
+  useRef,
+} from 'react';
 import { View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { tv } from 'tailwind-variants';
@@ -55,40 +64,68 @@ interface TagRowProps {
   onAction(tag: Tag, action: TagAction): void;
 }
 
-export const TagRow = memo(function TagRow({ tag, source, onAction }: TagRowProps): ReactElement {
-  const swipeableRef = useRef<SwipeableMethods>(null);
-  const [swipedTagId, setSwipedTagId] = useState<string | null>(null);
-  const isSwiped = swipedTagId === tag.id;
+/** Passes the tag around `SwipeableRow`, which would rebuild its gestures for each recycled row. */
+const TagRowContext = createContext<TagRowProps | null>(null);
 
-  // The list recycles rows, and an open swipe must not move to another tag.
-  useLayoutEffect(() => {
-    if (swipedTagId !== null && !isSwiped) swipeableRef.current?.close();
-  }, [swipedTagId, isSwiped]);
+function useTagRow(): TagRowProps {
+  const rowProps = use(TagRowContext);
+  if (!rowProps) {
+    throw new Error('useTagRow requires a TagRow ancestor');
+  }
+  return rowProps;
+}
 
-  function runSwipeAction(action: TagAction): void {
-    swipeableRef.current?.close();
+function SwipeActions({ onClose }: { onClose(): void }): ReactElement {
+  const { tag, onAction } = useTagRow();
+
+  function runAction(action: TagAction): void {
+    onClose();
     onAction(tag, action);
   }
 
+  return (
+    <>
+      <SwipeAction
+        label="Details"
+        icon={Info}
+        isDestructive={false}
+        onPress={() => runAction('details')}
+      />
+      <SwipeAction label="Delete" icon={Trash} isDestructive onPress={() => runAction('delete')} />
+    </>
+  );
+}
+
+function PressableRow({ isSwiped }: { isSwiped: boolean }): ReactElement {
+  const { tag, source, onAction } = useTagRow();
+  return (
+    <HapticPressable
+      accessibilityActions={ACCESSIBILITY_ACTIONS}
+      className="min-h-16 flex-row items-center gap-3 border-b border-border bg-background px-4 py-2 active:bg-surface-muted"
+      onPress={() => !isSwiped && onAction(tag, 'open')}
+      onLongPress={() => !isSwiped && onAction(tag, 'details')}
+      onAccessibilityAction={(event) => onAction(tag, event.nativeEvent.actionName as TagAction)}
+    >
+      <TagRowContent tag={tag} source={source} />
+    </HapticPressable>
+  );
+}
+
+interface SwipeableRowProps {
+  swipeableRef: RefObject<SwipeableMethods | null>;
+  isSwiped: boolean;
+  onChangeSwiped(isSwiped: boolean): void;
+}
+
+const SwipeableRow = memo(function SwipeableRow({
+  swipeableRef,
+  isSwiped,
+  onChangeSwiped,
+}: SwipeableRowProps): ReactElement {
   function renderSwipeActions(): ReactElement {
     return (
       <View className="w-40 flex-row">
-        {isSwiped && (
-          <>
-            <SwipeAction
-              label="Details"
-              icon={Info}
-              isDestructive={false}
-              onPress={() => runSwipeAction('details')}
-            />
-            <SwipeAction
-              label="Delete"
-              icon={Trash}
-              isDestructive
-              onPress={() => runSwipeAction('delete')}
-            />
-          </>
-        )}
+        {isSwiped && <SwipeActions onClose={() => swipeableRef.current?.close()} />}
       </View>
     );
   }
@@ -99,18 +136,31 @@ export const TagRow = memo(function TagRow({ tag, source, onAction }: TagRowProp
       overshootRight={false}
       dragOffsetFromLeftEdge={isSwiped ? undefined : DISABLED_DRAG_OFFSET}
       renderRightActions={renderSwipeActions}
-      onSwipeableOpenStartDrag={() => setSwipedTagId(tag.id)}
-      onSwipeableClose={() => setSwipedTagId(null)}
+      onSwipeableOpenStartDrag={() => onChangeSwiped(true)}
+      onSwipeableClose={() => onChangeSwiped(false)}
     >
-      <HapticPressable
-        accessibilityActions={ACCESSIBILITY_ACTIONS}
-        className="min-h-16 flex-row items-center gap-3 border-b border-border bg-background px-4 py-2 active:bg-surface-muted"
-        onPress={() => !isSwiped && onAction(tag, 'open')}
-        onLongPress={() => !isSwiped && onAction(tag, 'details')}
-        onAccessibilityAction={(event) => onAction(tag, event.nativeEvent.actionName as TagAction)}
-      >
-        <TagRowContent tag={tag} source={source} />
-      </HapticPressable>
+      <PressableRow isSwiped={isSwiped} />
     </Swipeable>
+  );
+});
+
+export const TagRow = memo(function TagRow(props: TagRowProps): ReactElement {
+  const tagId = props.tag.id;
+  const swipeableRef = useRef<SwipeableMethods>(null);
+  const [swipedTagId, setIsSwiped] = useReducer(
+    (_: string | null, isSwiped: boolean) => (isSwiped ? tagId : null),
+    null,
+  );
+  const isSwiped = swipedTagId === tagId;
+
+  // The list recycles rows, and an open swipe must not move to another tag.
+  useLayoutEffect(() => {
+    if (swipedTagId !== null && !isSwiped) swipeableRef.current?.close();
+  }, [swipedTagId, isSwiped]);
+
+  return (
+    <TagRowContext value={props}>
+      <SwipeableRow swipeableRef={swipeableRef} isSwiped={isSwiped} onChangeSwiped={setIsSwiped} />
+    </TagRowContext>
   );
 });

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { tv } from 'tailwind-variants';
 
@@ -15,6 +15,14 @@ const TREND_WIDTH_RATIO = 0.14;
 const valueStyles = tv({
   base: 'max-w-full text-right',
   variants: { isLong: { true: 'text-[14px] leading-[20px]' } },
+});
+
+const ValueCaption = memo(function ValueCaption({ caption }: { caption: string }): ReactElement {
+  return (
+    <Text variant="caption" color="foreground-muted" numberOfLines={1} className="shrink">
+      {caption}
+    </Text>
+  );
 });
 
 interface TagValueCellProps {
@@ -52,11 +60,7 @@ export function TagValueCell({ text, caption, trend, isLive }: TagValueCellProps
         </Text>
         <View className="max-w-full flex-row items-center gap-2">
           {!isTrendInline && sparkline}
-          {caption !== '' && (
-            <Text variant="caption" color="foreground-muted" numberOfLines={1} className="shrink">
-              {caption}
-            </Text>
-          )}
+          {caption !== '' && <ValueCaption caption={caption} />}
         </View>
       </View>
     </>

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 
 import { Text } from '@/components/ui/Text';
 import { formatSourceTime } from '@/models/values/formatSourceTime';
@@ -7,14 +7,22 @@ import { getStatusName } from '@/opcua/statusCodes';
 
 import { getStatusColor } from './getStatusColor';
 
+const StatusName = memo(function StatusName({
+  statusCode,
+}: Pick<DataValue, 'statusCode'>): ReactElement {
+  return (
+    <Text variant="caption" color={getStatusColor(statusCode)}>
+      {getStatusName(statusCode)}
+    </Text>
+  );
+});
+
 /** The status name and source timestamp of a value, such as `Good · 09:41:07.250`. */
 export function ValueStatus({ dataValue }: { dataValue: DataValue }): ReactElement {
   const { statusCode, sourceTimestampMs } = dataValue;
   return (
     <Text variant="caption" color="foreground-muted" numberOfLines={2}>
-      <Text variant="caption" color={getStatusColor(statusCode)}>
-        {getStatusName(statusCode)}
-      </Text>
+      <StatusName statusCode={statusCode} />
       {' · '}
       <Text variant="caption" font="mono" color="foreground-muted">
         {formatSourceTime(sourceTimestampMs)}

@@ -125,6 +125,14 @@ describe('node widgets', () => {
     expect(screen.getAllByText('BadSensorFailure')).toHaveLength(4);
   });
 
+  it('says Alarm instead of High for a Boolean', async () => {
+    await renderWidgets([
+      createNodeWidget('number', 'Valve', LineNodeIds.inletValveOpen, { highAlarm: 0 }),
+    ]);
+
+    expect(getWidget('Valve')).toHaveTextContent('ValveAlarmYes');
+  });
+
   it('logs a crossed threshold', async () => {
     const { opcUaServer } = await renderWidgets([levelWidget, ALARM_LOG_WIDGET]);
     opcUaServer.setValue(LineNodeIds.tankLevel, 100);

@@ -1,5 +1,6 @@
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
+import BellRing from 'lucide-react-native/icons/bell-ring';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Clock from 'lucide-react-native/icons/clock';
 import Hourglass from 'lucide-react-native/icons/hourglass';
@@ -25,8 +26,12 @@ const BADGE_STYLES = {
   uncertain: { icon: TriangleAlert, tone: 'warning' },
 } as const;
 
+/** High and low say nothing about a Boolean, such as an emergency stop. */
+const BOOLEAN_ALARM_BADGE = { icon: BellRing, tone: 'danger', label: 'Alarm' } as const;
+
 interface StateBadgeProps {
   state: WidgetState;
+  isBoolean?: boolean;
   lastReceivedAtMs: number | null;
   /** Shows only the icon. */
   isCompact?: boolean;
@@ -34,12 +39,15 @@ interface StateBadgeProps {
 
 export const StateBadge = memo(function StateBadge({
   state,
+  isBoolean = false,
   lastReceivedAtMs,
   isCompact = false,
 }: StateBadgeProps): ReactElement | null {
   if (state === 'normal') return null;
-  const { icon, tone } = BADGE_STYLES[state];
-  const { label } = WIDGET_STATES[state];
+  const { icon, tone, label } =
+    isBoolean && (state === 'high' || state === 'low')
+      ? BOOLEAN_ALARM_BADGE
+      : { ...BADGE_STYLES[state], label: WIDGET_STATES[state].label };
   if (isCompact) {
     return (
       <View role="img" aria-label={label}>

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
+import { BuiltInType } from '@/opcua/builtInTypes';
 import type { WidgetStatus } from '@/stores/nodeWidgetStore';
 
 import { StateBadge } from './StateBadge';
@@ -61,6 +62,7 @@ export function WidgetCard({
         {status && (
           <StateBadge
             state={getWidgetState(status)}
+            isBoolean={status.builtInType === BuiltInType.Boolean}
             lastReceivedAtMs={status.lastReceivedAtMs}
             isCompact={width < (BADGE_HEADER_WIDTH + labelWidth) * fontScale}
           />

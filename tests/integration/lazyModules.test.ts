@@ -31,7 +31,7 @@ beforeAll(async () => {
   modulesByPath = metafile.inputs;
 });
 
-describe.each(['node-forge', 'mqtt'])('%s', (packageName) => {
+describe.each(['node-forge', 'mqtt', 'react-native-sortables'])('%s', (packageName) => {
   it('is not evaluated at startup or by opening a route', () => {
     expect(countImports(packageName, ['import-statement', 'require-call'])).toBe(0);
   });

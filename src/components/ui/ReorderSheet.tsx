@@ -1,12 +1,9 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
-import GripVertical from 'lucide-react-native/icons/grip-vertical';
-import type { ReactElement } from 'react';
+import { lazy, type ReactElement, Suspense } from 'react';
 import { View } from 'react-native';
-import Animated, { useAnimatedRef } from 'react-native-reanimated';
-import Sortable from 'react-native-sortables';
 
-import { Icon } from './Icon';
+import type { ReorderItem, ReorderRow } from './DraggableList';
 import { IconButton } from './IconButton';
 import { List } from './List';
 import { SheetHeader, type SheetHeaderProps } from './SheetHeader';
@@ -16,10 +13,11 @@ import { Text } from './Text';
 /** A draggable list mounts every row, so a longer list is virtualised and has only the buttons. */
 const MAX_DRAGGABLE_ITEM_COUNT = 60;
 
-interface ReorderItem {
-  id: string;
-  name: string;
-}
+/** Loaded on first use, because react-native-sortables is 300 kB of code. */
+const DraggableList = lazy(async () => {
+  const { DraggableList: component } = await import('./DraggableList');
+  return { default: component };
+});
 
 interface ReorderSheetProps extends SheetHeaderProps {
   /** In their current order. */
@@ -34,7 +32,6 @@ export function ReorderSheet({
   onReorder,
   ...headerProps
 }: ReorderSheetProps): ReactElement {
-  const scrollViewRef = useAnimatedRef<Animated.ScrollView>();
   const isDraggable = items.length <= MAX_DRAGGABLE_ITEM_COUNT;
 
   function moveItem(id: string, targetIndex: number): void {
@@ -43,17 +40,11 @@ export function ReorderSheet({
     onReorder(orderedIds);
   }
 
-  function renderItem({ item, index }: { item: ReorderItem; index: number }): ReactElement {
+  function renderRow({ item, index, dragHandle }: ReorderRow): ReactElement {
     return (
       <View className="min-h-13 flex-row items-center border-b border-border bg-card px-2">
-        {isDraggable && (
-          <Sortable.Handle>
-            <View testID={`drag-handle-${index}`} className="size-11 items-center justify-center">
-              <Icon icon={GripVertical} />
-            </View>
-          </Sortable.Handle>
-        )}
-        <Text numberOfLines={1} className={isDraggable ? 'flex-1' : 'flex-1 pl-3'}>
+        {dragHandle}
+        <Text numberOfLines={1} className={dragHandle ? 'flex-1' : 'flex-1 pl-3'}>
           {item.name}
         </Text>
         <IconButton
@@ -76,22 +67,11 @@ export function ReorderSheet({
     <SheetModal isFullHeight hasDraggableContent onClose={headerProps.onClose}>
       <SheetHeader {...headerProps} />
       {isDraggable ? (
-        <Animated.ScrollView ref={scrollViewRef}>
-          <View className="pb-safe-offset-4">
-            <Sortable.Grid
-              customHandle
-              dragActivationDelay={0}
-              activeItemScale={1}
-              overDrag="vertical"
-              scrollableRef={scrollViewRef}
-              data={items}
-              renderItem={renderItem}
-              onDragEnd={({ data }) => onReorder(data.map((item) => item.id))}
-            />
-          </View>
-        </Animated.ScrollView>
+        <Suspense>
+          <DraggableList items={items} renderRow={renderRow} onReorder={onReorder} />
+        </Suspense>
       ) : (
-        <List data={items} keyExtractor={(item) => item.id} renderItem={renderItem} />
+        <List data={items} keyExtractor={(item) => item.id} renderItem={renderRow} />
       )}
     </SheetModal>
   );

@@ -12,6 +12,8 @@ import { createUdpSource } from '../support/pubSubFixtures';
 
 const WIDGET_TYPES = ['number', 'gauge', 'bar', 'sparkline'];
 const FIELD_NAMES = Array.from({ length: 30 }, (_, index) => `Field ${index}`);
+/** Fills every trend. */
+const WARM_UP_MS = 60_000;
 
 test.use({ routesWebSockets: false });
 
@@ -38,5 +40,5 @@ test('30 widgets whose values all change 10 times a second', async ({
   await page.goto(DASHBOARD_URL);
   await expect(page.getByTestId('widget-Field 0')).toContainText('bar');
 
-  await measureRendering(page, 'dashboard');
+  await measureRendering(page, 'dashboard', WARM_UP_MS);
 });

@@ -1,5 +1,4 @@
 const CPU_SLOWDOWN_FACTOR = 4;
-const WARM_UP_MS = 5_000;
 const MEASUREMENT_MS = 20_000;
 
 async function readTaskSeconds(cdpSession) {
@@ -8,11 +7,11 @@ async function readTaskSeconds(cdpSession) {
 }
 
 /** Slows the CPU of `page`, and prints its tasks over 50 ms and the load of its main thread. */
-export async function measureRendering(page, scenario) {
+export async function measureRendering(page, scenario, warmUpMs) {
   const cdpSession = await page.context().newCDPSession(page);
   await cdpSession.send('Performance.enable');
   await cdpSession.send('Emulation.setCPUThrottlingRate', { rate: CPU_SLOWDOWN_FACTOR });
-  await page.waitForTimeout(WARM_UP_MS);
+  await page.waitForTimeout(warmUpMs);
 
   const startTaskSeconds = await readTaskSeconds(cdpSession);
   const longTaskDurationsMs = await page.evaluate(async (durationMs) => {

@@ -7,6 +7,8 @@ import { createLineTag, createTableWorkspace } from '../support/tagFixtures';
 
 const NODE_IDS = Object.keys(LINE_TAGS);
 const SCROLL_PIXELS_PER_MS = 0.6;
+/** Fills every trend. */
+const WARM_UP_MS = 15_000;
 
 function startScrolling(listElement, pixelsPerMs) {
   const scrollElement = [listElement, ...listElement.querySelectorAll('*')].find(
@@ -35,7 +37,7 @@ test('1,000 tags that are polled every 250 ms while the table scrolls', async ({
   await expect(getTagRow(page, 'Tag 0')).toContainText('Good');
 
   await page.getByTestId('tag-list').evaluate(startScrolling, SCROLL_PIXELS_PER_MS);
-  await measureRendering(page, 'table');
+  await measureRendering(page, 'table', WARM_UP_MS);
 
   await expect(getTagRow(page, 'Tag 0')).toBeHidden();
 });

@@ -52,7 +52,7 @@ export class EventFeed {
 
   private startAttempt(): void {
     this.subscribe().then(
-      (status) => this.applyChange(() => (this.status = status)),
+      (status) => this.applyChange(() => this.finishAttempt(status)),
       (error: unknown) => this.applyChange(() => this.handleFailure(error)),
     );
   }
@@ -86,11 +86,19 @@ export class EventFeed {
 
   private handleFailure(error: unknown): void {
     this.options.log.endSubscription(this.session.serverId);
-    if (error instanceof ServiceError && UNSUPPORTED_STATUS_CODES.includes(error.statusCode)) {
-      this.status = { state: 'unsupported' };
-      return;
-    }
-    this.status = { state: 'failed', cause: describeRequestError(error) };
+    const isUnsupported =
+      error instanceof ServiceError && UNSUPPORTED_STATUS_CODES.includes(error.statusCode);
+    this.finishAttempt(
+      isUnsupported
+        ? { state: 'unsupported' }
+        : { state: 'failed', cause: describeRequestError(error) },
+    );
+  }
+
+  /** A missing notifier is retried too, because a starting PLC creates its nodes late. */
+  private finishAttempt(status: FeedStatus): void {
+    this.status = status;
+    if (status.state !== 'failed' && status.state !== 'notifierMissing') return;
     const delayMs = getReconnectDelayMs(this.attemptIndex++);
     this.retryTimer = setTimeout(() => this.startAttempt(), delayMs);
   }

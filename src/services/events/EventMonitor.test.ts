@@ -163,6 +163,23 @@ describe('notifier', () => {
 
     expect(app.getStatus()).toEqual({ state: 'notifierMissing' });
   });
+
+  it('subscribes to an object that the server creates during the session', async () => {
+    const app = await startMonitor(CAPPER_SOURCE);
+    const { addressSpace } = app.opcUaServer;
+    addressSpace.removeNode(LineNodeIds.capper);
+    await app.connectServer();
+
+    const capper = addressSpace.addObject({
+      nodeId: LineNodeIds.capper,
+      parentId: LineNodeIds.line,
+      browseName: 'Capper',
+    });
+    capper.isNotifier = true;
+    await flushEvents(1_000);
+
+    expect(app.getStatus()).toEqual({ state: 'subscribed' });
+  });
 });
 
 describe('failures', () => {

@@ -1,4 +1,5 @@
 import { StatusCodes } from '@/opcua/generated/StatusCodes';
+import { RELINK_INTERVAL_MS } from '@/services/tags/TagPoller';
 
 import { FakeOpcUaServer } from '../../../dev/fakes/FakeOpcUaServer';
 import { getLineNodeId, LineNodeIds } from '../../../dev/simulator/model/nodeIds';
@@ -198,6 +199,22 @@ describe('a PackML badge', () => {
     server.setPackMlState('Held');
     await jest.advanceTimersByTimeAsync(POLL_MS);
     expect(getReading().nameChangeTimeMs).toBe(Date.now());
+  });
+
+  it('follows a variable whose NodeId is reassigned during the session', async () => {
+    const { getReading } = await monitorBadge();
+    server.addressSpace.removeNode(STATE_TEXT_ID);
+    server.addressSpace.addTag(
+      {
+        nodeId: 'ns=3;i=9001',
+        parentId: getLineNodeId(...EXECUTE_STATE_PATH),
+        browseName: { namespaceIndex: 0, name: 'CurrentState' },
+      },
+      { typeName: 'LocalizedText', value: { locale: null, text: 'Held' } },
+    );
+    await jest.advanceTimersByTimeAsync(RELINK_INTERVAL_MS + POLL_MS);
+
+    expect(getReading().valueName).toBe('Held');
   });
 
   it('searches for its variables again after a failed request', async () => {

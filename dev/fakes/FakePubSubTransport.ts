@@ -11,6 +11,8 @@ import {
 
 import { getRecordedMessages } from './pubSubRecordings';
 
+const BROKER_THUMBPRINT = 'B'.repeat(40);
+
 type MessageOptions = Partial<Omit<ReceivedMessage, 'bytes'>>;
 
 /** Delivers recorded or given messages to every open receiver, without a socket. */
@@ -19,9 +21,6 @@ export class FakePubSubTransport implements PubSubTransport {
   readonly openAttempts: ReceiveOptions[] = [];
   /** While set, `openReceiver` rejects with this reason. */
   openErrorReason: PubSubTransportErrorReason | null = null;
-  brokerThumbprint = 'B'.repeat(40);
-  /** While set, the broker rejects any other password. */
-  brokerPassword: string | null = null;
 
   private readonly listeners = new Set<ReceiveListener>();
 
@@ -69,11 +68,9 @@ export class FakePubSubTransport implements PubSubTransport {
 
   private findErrorReason(options: ReceiveOptions): PubSubTransportErrorReason | null {
     if (this.openErrorReason || options.transport === 'udp') return this.openErrorReason;
-    if (options.tls.mode === 'pinned' && !options.tls.isBrokerTrusted(this.brokerThumbprint)) {
+    if (options.tls.mode === 'pinned' && !options.tls.isBrokerTrusted(BROKER_THUMBPRINT)) {
       return 'brokerUntrusted';
     }
-    const isLoginAccepted =
-      this.brokerPassword === null || options.password === this.brokerPassword;
-    return isLoginAccepted ? null : 'loginRejected';
+    return null;
   }
 }

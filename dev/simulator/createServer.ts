@@ -72,13 +72,11 @@ export function createServer(host: string, options: SimulatorOptions): OPCUAServ
       privateKeyPem,
       options.rejectsUserCertificates,
     ),
-    allowAnonymous: options.allowAnonymous ?? true,
     userManager: { isValidUser: isTestLogin },
 
     maxConnectionsPerEndpoint: 200,
     serverCapabilities: {
       maxSessions: options.maxSessions ?? 100,
-      maxSubscriptions: options.maxSubscriptions,
       maxBrowseContinuationPoints: options.maxBrowseContinuationPoints,
       operationLimits: options.operationLimits,
     },

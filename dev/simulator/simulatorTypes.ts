@@ -21,7 +21,6 @@ export interface SimulatorOptions {
   /** Defaults to the four policies that the app implements. */
   securityPolicies?: (SecurityPolicy | 'Basic128Rsa15' | 'Basic256')[];
   messageModes?: MessageMode[];
-  allowAnonymous?: boolean;
   certificate?: Partial<TestCredentialsOptions>;
   /** Sends a certificate that an authority issued, followed by the authority's. */
   hasCertificateChain?: boolean;
@@ -30,7 +29,6 @@ export interface SimulatorOptions {
   tokenLifetimeMs?: number;
 
   maxSessions?: number;
-  maxSubscriptions?: number;
   maxBrowseContinuationPoints?: number;
   operationLimits?: OperationLimitsOptions;
 

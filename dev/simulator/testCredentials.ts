@@ -42,7 +42,9 @@ function loadPrivateKeyPem(commonName: string, keySize: number): string {
     const { privateKey } = generateKeyPairSync('rsa', { modulusLength: keySize });
     const temporaryPath = `${keyPath}.${randomUUID()}`;
     mkdirSync(KEY_DIRECTORY, { recursive: true });
-    writeFileSync(temporaryPath, privateKey.export({ type: 'pkcs8', format: 'pem' }));
+    writeFileSync(temporaryPath, privateKey.export({ type: 'pkcs8', format: 'pem' }), {
+      mode: 0o600,
+    });
     try {
       // A link is atomic and never overwrites, so concurrent processes agree on one key.
       linkSync(temporaryPath, keyPath);

@@ -106,6 +106,15 @@ describe('load', () => {
 
     expect(opcUaServer.requests.read).toHaveLength(initialReadCount);
   });
+
+  it('keeps the display on only while the table is visible', async () => {
+    const { platform } = await renderTable([speedSetpoint]);
+    expect(platform.device.wakeLockCount).toBe(1);
+
+    await pressControl('Add tags');
+
+    expect(platform.device.wakeLockCount).toBe(0);
+  });
 });
 
 describe('editing', () => {

@@ -1,4 +1,4 @@
-import { act, screen, within } from '@testing-library/react-native';
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
 import { WidgetCard } from '@/components/dashboards/widgets/WidgetCard';
@@ -87,6 +87,22 @@ describe('Pub/Sub widgets', () => {
     await publishValues([72], [85], [72]);
 
     expect(getWidget('Alarm log')).toHaveTextContent(/Temp back in range.*Temp above 80/);
+  });
+
+  it.each([
+    [123_456_789, '123456789'],
+    [Math.fround(85.3), '85.3'],
+  ])('lists the logged value %d as %s', async (value, expectedText) => {
+    const { publishValues } = await renderWidgets([
+      createFieldWidget('number', 'Temp'),
+      ALARM_LOG_WIDGET,
+    ]);
+    await publishValues([value]);
+
+    fireEvent.press(getWidget('Alarm log'));
+    await advanceTime();
+
+    expect(screen.getByText(new RegExp(`Value ${expectedText}$`))).toBeVisible();
   });
 
   it('omits the alarms of fields that the dashboard does not show', async () => {

@@ -11,20 +11,23 @@ import { useWidgetLog, type WidgetLogEntry } from '@/hooks/useWidgetLog';
 import { formatCount } from '@/lib/formatCount';
 import { formatDate } from '@/lib/formatTime';
 import type { Widget } from '@/models/records/dashboard';
+import { formatFloat } from '@/models/values/formatFloat';
 
 import { AlarmLogRow } from './widgets/AlarmLogRow';
 
-/** The digits that a Float has. An entry does not record the type of its value. */
-const VALUE_PRECISION = 7;
+/** An entry does not record its type, so a fraction that is exactly a Float is shown as one. */
+function formatEntryValue({ value }: WidgetLogEntry): string {
+  const isFloat =
+    typeof value === 'number' && !Number.isInteger(value) && Math.fround(value) === value;
+  return isFloat ? formatFloat(value) : String(value);
+}
 
 function renderEntry({ item }: { item: WidgetLogEntry }): ReactElement {
-  const value =
-    typeof item.value === 'number' ? Number(item.value.toPrecision(VALUE_PRECISION)) : item.value;
   return (
     <View accessible className="px-5 py-2">
       <AlarmLogRow entry={item} />
       <Text variant="caption" color="foreground-muted">
-        {`${formatDate(item.timeMs)} · Value ${value}`}
+        {`${formatDate(item.timeMs)} · Value ${formatEntryValue(item)}`}
       </Text>
     </View>
   );

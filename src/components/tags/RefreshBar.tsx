@@ -42,9 +42,9 @@ export function RefreshBar({
         <Icon icon={TriangleAlert} color="warning" size={16} />
       )}
       <View className="flex-1 py-1">
-        <Text font="medium" className="text-[14px] leading-[20px]">
+        <Text variant="compact" font="medium">
           Auto-refresh{' '}
-          <Text color="foreground-muted" className="text-[14px] leading-[20px]">
+          <Text variant="compact" color="foreground-muted">
             {isCyclic ? `every ${formatInterval(pollMs)}` : 'off'}
           </Text>
         </Text>

@@ -30,12 +30,7 @@ export function Chip({ label, isSelected, hasMenu = false, onPress }: ChipProps)
       onPress={onPress}
     >
       <View className={chipStyles({ isSelected })}>
-        <Text
-          font="medium"
-          color={color}
-          numberOfLines={1}
-          className="max-w-44 text-[14px] leading-[20px]"
-        >
+        <Text variant="compact" font="medium" color={color} numberOfLines={1} className="max-w-44">
           {label}
         </Text>
         {hasMenu && <Icon icon={ChevronDown} color={color} size={14} />}

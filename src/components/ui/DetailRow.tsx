@@ -31,13 +31,14 @@ export function DetailRow({
         accessible
         className="flex-1 flex-row flex-wrap items-center justify-between gap-x-4 py-2.5"
       >
-        <Text color="foreground-muted" className="text-[14px] leading-[20px]">
+        <Text variant="compact" color="foreground-muted">
           {label}
         </Text>
         <Text
+          variant="compact"
           font={isMono ? 'mono' : 'regular'}
           color={valueColor}
-          className="max-w-full text-[14px] leading-[20px]"
+          className="max-w-full"
         >
           {value}
         </Text>

@@ -40,7 +40,7 @@ export function Notice({ tone, icon, title, message, children }: NoticeProps): R
             {title}
           </Text>
         </View>
-        {message !== undefined && <Text className="text-[14px] leading-[20px]">{message}</Text>}
+        {message !== undefined && <Text variant="compact">{message}</Text>}
       </View>
       {children}
     </Card>

@@ -43,9 +43,10 @@ export function SegmentedControl<Value>({
             onPress={() => onChange(option.value)}
           >
             <Text
+              variant="compact"
               font="medium"
               color={isSelected ? 'foreground' : 'foreground-muted'}
-              className="text-center text-[14px] leading-[20px]"
+              className="text-center"
             >
               {option.label}
             </Text>

@@ -9,6 +9,7 @@ const textStyles = tv({
       heading: 'font-sans-semibold text-[20px] leading-[26px]',
       subheading: 'font-sans-semibold text-[16px] leading-[22px]',
       body: 'font-sans text-[16px] leading-[22px]',
+      compact: 'font-sans text-[14px] leading-[20px]',
       secondary: 'font-sans text-[13px] leading-[18px]',
       caption: 'font-sans text-[12px] leading-[16px]',
       overline: 'font-sans-semibold text-[12px] leading-[16px] tracking-[0.6px] uppercase',

@@ -35,7 +35,7 @@ function ToastCard({ toast, onHide }: { toast: Toast; onHide(): void }): ReactEl
   return (
     <View className="mb-safe-offset-22 min-h-12 max-w-full flex-row items-center gap-2.5 rounded-2xl bg-foreground px-4">
       {isError && <Icon icon={CircleAlert} color="background" size={18} />}
-      <Text role="alert" color="background" className="shrink py-3 text-[14px] leading-[20px]">
+      <Text variant="compact" role="alert" color="background" className="shrink py-3">
         {message}
       </Text>
       {action && (
@@ -43,7 +43,7 @@ function ToastCard({ toast, onHide }: { toast: Toast; onHide(): void }): ReactEl
           className="-mr-4 min-h-12 justify-center px-4 active:opacity-60"
           onPress={handleAction}
         >
-          <Text font="semibold" color="background" className="text-[14px] leading-[20px] underline">
+          <Text variant="compact" font="semibold" color="background" className="underline">
             {action.label}
           </Text>
         </HapticPressable>

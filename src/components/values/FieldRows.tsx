@@ -48,7 +48,7 @@ function getIndentStyle(depth: number): ViewStyle {
 
 function FieldName({ name }: { name: string }): ReactElement {
   return (
-    <Text color="foreground-muted" className="max-w-full text-[14px] leading-[20px]">
+    <Text variant="compact" color="foreground-muted" className="max-w-full">
       {name}
     </Text>
   );
@@ -57,9 +57,10 @@ function FieldName({ name }: { name: string }): ReactElement {
 function FieldValue({ text, isStale }: { text: string; isStale: boolean }): ReactElement {
   return (
     <Text
+      variant="compact"
       font="monoMedium"
       color={isStale ? 'stale' : 'foreground'}
-      className="max-w-full text-[14px] leading-[20px]"
+      className="max-w-full"
     >
       {text}
     </Text>
@@ -111,7 +112,7 @@ function ChildRows({
           style={getIndentStyle(depth)}
           onPress={() => setVisibleCount(visibleCount + PAGE_SIZE)}
         >
-          <Text font="medium" color="primary" className="text-[14px] leading-[20px]">
+          <Text variant="compact" font="medium" color="primary">
             Show more
           </Text>
           <FieldName name={formatCount(hiddenCount, 'hidden', 'hidden')} />
@@ -137,7 +138,7 @@ function ContainerRows({
         style={getIndentStyle(depth)}
         onPress={() => setIsExpanded(!isExpanded)}
       >
-        <Text font="medium" className="max-w-full text-[14px] leading-[20px]">
+        <Text variant="compact" font="medium" className="max-w-full">
           {name}
         </Text>
         <View className="max-w-full flex-row items-center gap-1">

@@ -20,7 +20,9 @@ function TrustWarnings({ identity }: { identity: PresentedIdentity }): ReactElem
       {warnings.map((warning) => (
         <View key={warning} accessible role="alert" className="flex-row gap-2">
           <Icon icon={TriangleAlert} color="warning" size={18} />
-          <Text className="flex-1 text-[14px] leading-[20px]">{warning}</Text>
+          <Text variant="compact" className="flex-1">
+            {warning}
+          </Text>
         </View>
       ))}
     </Card>
@@ -32,7 +34,7 @@ export function TrustSheet({ prompt }: { prompt: TrustPrompt }): ReactElement {
   const { thumbprintSha1, presentedIdentity } = prompt.request;
   return (
     <PromptSheet title="Trust this certificate?" prompt={prompt}>
-      <Text color="foreground-muted" className="text-[14px] leading-[20px]">
+      <Text variant="compact" color="foreground-muted">
         Compare the thumbprint with the one on the server. After this, the app rejects any other
         certificate at this address.
       </Text>

@@ -1,10 +1,10 @@
-import type { PropsWithChildren, ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
 import { Sheet } from './Sheet';
 import { SheetActions } from './SheetActions';
 import { Text } from './Text';
 
-interface ConfirmSheetProps extends PropsWithChildren {
+interface ConfirmSheetProps {
   title: string;
   /** Names the consequence, such as what a deletion loses. */
   message: string;
@@ -24,7 +24,6 @@ export function ConfirmSheet({
   isDestructive = false,
   onConfirm,
   onClose,
-  children,
 }: ConfirmSheetProps): ReactElement {
   function handleConfirm(): void {
     onClose();
@@ -34,7 +33,6 @@ export function ConfirmSheet({
   return (
     <Sheet title={title} onClose={onClose}>
       <Text color="foreground-muted">{message}</Text>
-      {children}
       <SheetActions
         label={confirmLabel}
         variant={isDestructive ? 'danger' : 'primary'}

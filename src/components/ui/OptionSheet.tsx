@@ -13,7 +13,6 @@ export interface Option<Value> {
   label: string;
   description?: string;
   icon?: LucideIcon;
-  isDisabled?: boolean;
 }
 
 interface OptionSheetProps<Value> extends SheetHeaderProps, PropsWithChildren {
@@ -46,7 +45,6 @@ export function OptionSheet<Value>({
             title={option.label}
             subtitle={option.description}
             icon={option.icon}
-            isDisabled={option.isDisabled}
             accessory={option.value === value && <Icon icon={Check} color="primary" />}
             className="px-5"
             onPress={() => selectOption(option)}

@@ -26,7 +26,7 @@ const inputStyles = tv({
 
 type ForwardedInputProps = Pick<
   TextInputProps,
-  'placeholder' | 'autoFocus' | 'multiline' | 'editable' | 'returnKeyType' | 'selectTextOnFocus'
+  'placeholder' | 'autoFocus' | 'editable' | 'returnKeyType' | 'selectTextOnFocus'
 >;
 
 export interface TextFieldProps extends FieldProps, ForwardedInputProps {

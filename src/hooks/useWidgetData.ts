@@ -20,6 +20,15 @@ type BoundWidget = Pick<Widget, 'id' | 'binding'>;
 
 export const NodeWidgetStoreContext = createContext<NodeWidgetStore | null>(null);
 
+/** An offscreen widget shows no value, rather than an old one that scrolling could reveal. */
+export const IsWidgetOffscreenContext = createContext(false);
+
+const UNBOUND_WIDGET: BoundWidget = { id: '', binding: null };
+
+function useOnscreenWidget(widget: BoundWidget): BoundWidget {
+  return use(IsWidgetOffscreenContext) ? UNBOUND_WIDGET : widget;
+}
+
 export function useNodeWidgetStore(): NodeWidgetStore {
   const store = use(NodeWidgetStoreContext);
   if (!store) {
@@ -45,7 +54,8 @@ export function useWidgetStatus(widget: BoundWidget): WidgetStatus {
 }
 
 /** Renders its caller for each new value, so call it in the smallest component that shows one. */
-export function useWidgetReading(widget: BoundWidget): WidgetReading {
+export function useWidgetReading(boundWidget: BoundWidget): WidgetReading {
+  const widget = useOnscreenWidget(boundWidget);
   const liveField = useLiveField(getFieldId(widget));
   const nodeReading = useStore(useNodeWidgetStore(), (state) => state.readings.get(widget.id));
   return (widget.binding?.kind === 'node' && nodeReading) || liveField;
@@ -58,7 +68,8 @@ export function useFillFractions(
   return getFillFractions(getPlottedValue(useWidgetReading(widget).dataValue), getScale(widget));
 }
 
-export function useWidgetTrend(widget: BoundWidget): readonly number[] {
+export function useWidgetTrend(boundWidget: BoundWidget): readonly number[] {
+  const widget = useOnscreenWidget(boundWidget);
   const fieldTrend = useFieldTrend(getFieldId(widget));
   const nodeTrend = useStore(useNodeWidgetStore(), (state) => state.trends.get(widget.id));
   return (widget.binding?.kind === 'node' && nodeTrend) || fieldTrend;

@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import { memo, type PropsWithChildren, type ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { tv } from 'tailwind-variants';
 
@@ -17,11 +17,19 @@ const valueStyles = tv({
   variants: { isLong: { true: 'text-[14px] leading-[20px]' } },
 });
 
-const ValueCaption = memo(function ValueCaption({ caption }: { caption: string }): ReactElement {
+const ValueFooter = memo(function ValueFooter({
+  caption,
+  children,
+}: PropsWithChildren<{ caption: string }>): ReactElement {
   return (
-    <Text variant="caption" color="foreground-muted" numberOfLines={1} className="shrink">
-      {caption}
-    </Text>
+    <View className="max-w-full flex-row items-center gap-2">
+      {children}
+      {caption !== '' && (
+        <Text variant="caption" color="foreground-muted" numberOfLines={1} className="shrink">
+          {caption}
+        </Text>
+      )}
+    </View>
   );
 });
 
@@ -58,10 +66,7 @@ export function TagValueCell({ text, caption, trend, isLive }: TagValueCellProps
         >
           {text}
         </Text>
-        <View className="max-w-full flex-row items-center gap-2">
-          {!isTrendInline && sparkline}
-          {caption !== '' && <ValueCaption caption={caption} />}
-        </View>
+        <ValueFooter caption={caption}>{!isTrendInline && sparkline}</ValueFooter>
       </View>
     </>
   );

@@ -1,7 +1,6 @@
 import { scaleLinear } from 'd3-scale';
 import { line } from 'd3-shape';
 import { memo, type ReactElement } from 'react';
-import { View } from 'react-native';
 import Svg, { Line, Path } from 'react-native-svg';
 
 import { type ThemeColor, useThemeColors } from '@/styles/themeColors';
@@ -47,29 +46,27 @@ export const Sparkline = memo(function Sparkline({
     .digits(1);
 
   return (
-    <View aria-hidden>
-      <Svg width={width} height={height}>
-        {marks
-          .filter((mark) => mark >= low && mark <= high)
-          .map((mark, index) => (
-            <Line
-              key={index}
-              x2={width}
-              y1={scaleY(mark)}
-              y2={scaleY(mark)}
-              stroke={colors.stale}
-              strokeDasharray="3 3"
-            />
-          ))}
-        <Path
-          d={createPath(samples) ?? ''}
-          fill="none"
-          stroke={colors[color]}
-          strokeWidth={STROKE_WIDTH}
-          strokeLinecap="round"
-          strokeLinejoin="round"
-        />
-      </Svg>
-    </View>
+    <Svg aria-hidden width={width} height={height}>
+      {marks
+        .filter((mark) => mark >= low && mark <= high)
+        .map((mark, index) => (
+          <Line
+            key={index}
+            x2={width}
+            y1={scaleY(mark)}
+            y2={scaleY(mark)}
+            stroke={colors.stale}
+            strokeDasharray="3 3"
+          />
+        ))}
+      <Path
+        d={createPath(samples) ?? ''}
+        fill="none"
+        stroke={colors[color]}
+        strokeWidth={STROKE_WIDTH}
+        strokeLinecap="round"
+        strokeLinejoin="round"
+      />
+    </Svg>
   );
 });

@@ -37,8 +37,7 @@ export function appendTrendSample(trend: readonly number[], sample: number): rea
   const samples = trend.slice(1 - MAX_TREND_SAMPLE_COUNT);
   if (!isGap && samples.every((other) => other === sample)) return [sample];
   if (isGap && samples.every(Number.isNaN)) return EMPTY_TREND;
-  samples.push(isGap ? NaN : sample);
-  return samples;
+  return samples.concat(isGap ? NaN : sample);
 }
 
 function getTrendSample(link: ResolvedTagLink, dataValue: DataValue): number {

@@ -43,6 +43,20 @@ describe('a new field widget', () => {
   });
 });
 
+it('filters the fields by name, ignoring case and surrounding spaces', async () => {
+  const { publishValues } = await renderDashboard(
+    createDashboardWorkspace({ Overview: [] }, { servers: [] }),
+  );
+  await pressControl('Add widget');
+  await pressControl(/^Data:/);
+  await publishValues([72, 2]);
+
+  await enterText('Filter fields', ' PRESS ');
+
+  expect(screen.getByText('Pressure')).toBeVisible();
+  expect(screen.queryByText('Temp')).toBeNull();
+});
+
 describe('a new node widget', () => {
   async function chooseNode(typeLabel, ...buttonNames) {
     await renderDashboard(createDashboardWorkspace({ Overview: [] }, { sources: [], fields: [] }));

@@ -3,6 +3,7 @@ import BellRing from 'lucide-react-native/icons/bell-ring';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { hasLiveAlarm } from '@/components/dashboards/widgets/widgetState';
 import { Badge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
 import { EndpointSummary } from '@/components/ui/EndpointSummary';
@@ -27,11 +28,7 @@ function SourceActivity({ sourceId }: { sourceId: string }): ReactNode {
     fields.filter((field) => field.sourceId === sourceId),
   );
   const alarmCount = usePubSubState(
-    ({ liveFields }) =>
-      records
-        .map(({ id }) => liveFields.get(id))
-        .filter((liveField) => liveField && !liveField.isStale && liveField.alarmState !== 'normal')
-        .length,
+    ({ liveFields }) => records.filter(({ id }) => hasLiveAlarm(liveFields.get(id))).length,
   );
 
   if (alarmCount > 0)

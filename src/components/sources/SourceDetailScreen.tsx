@@ -8,31 +8,18 @@ import { TextField } from '@/components/ui/TextField';
 import { useDiscoveredWriters, useStartedSources } from '@/hooks/usePubSub';
 import { formatCount } from '@/lib/formatCount';
 import type { PubSubSource } from '@/models/records/pubSub';
-import type { DiscoveredField, DiscoveredWriter } from '@/stores/pubSubStore';
+import type { DiscoveredField } from '@/stores/pubSubStore';
 
 import { BuildDashboardFooter } from './BuildDashboardFooter';
 import { FieldList } from './FieldList';
 import { FieldSheet } from './FieldSheet';
+import { filterWriters } from './filterWriters';
 import { NoFieldsState } from './NoFieldsState';
 import { SourceHeader } from './SourceHeader';
 import { SourceNotices } from './SourceNotices';
 import { SourceSummaryCard } from './SourceSummaryCard';
 
 const MIN_SEARCHABLE_FIELD_COUNT = 16;
-
-function filterWriters(
-  writers: readonly DiscoveredWriter[],
-  searchText: string,
-): readonly DiscoveredWriter[] {
-  const query = searchText.trim().toLowerCase();
-  if (query === '') return writers;
-  return writers
-    .map((writer) => ({
-      ...writer,
-      fields: writer.fields.filter(({ name }) => name.toLowerCase().includes(query)),
-    }))
-    .filter(({ fields }) => fields.length > 0);
-}
 
 export function SourceDetailScreen({ source }: { source: PubSubSource }): ReactElement {
   useStartedSources([source.id]);

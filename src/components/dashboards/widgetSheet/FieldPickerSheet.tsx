@@ -4,6 +4,7 @@ import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 
 import { FieldRow } from '@/components/sources/FieldRow';
+import { filterWriters } from '@/components/sources/filterWriters';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ListSheet, SheetList } from '@/components/ui/ListSheet';
 import { Text } from '@/components/ui/Text';
@@ -18,14 +19,6 @@ import { SourceBanner } from '../SourceBanner';
 
 type PickerItem = DiscoveredWriter | DiscoveredField;
 
-function listMatches(writers: readonly DiscoveredWriter[], filterText: string): PickerItem[] {
-  const query = filterText.trim().toLowerCase();
-  return writers.flatMap((writer) => {
-    const fields = writer.fields.filter(({ name }) => name.toLowerCase().includes(query));
-    return fields.length > 0 ? [writer, ...fields] : [];
-  });
-}
-
 interface FieldPickerProps {
   sourceId: string;
   onSelect(field: DiscoveredField): void;
@@ -34,7 +27,9 @@ interface FieldPickerProps {
 function FieldPicker({ sourceId, onSelect }: FieldPickerProps): ReactElement {
   const writers = useDiscoveredWriters(sourceId);
   const [filterText, setFilterText] = useState('');
-  const items = listMatches(writers, filterText);
+  const items = filterWriters(writers, filterText).flatMap((writer) =>
+    writer.fields.length > 0 ? [writer, ...writer.fields] : [],
+  );
 
   function renderItem({ item }: { item: PickerItem }): ReactElement {
     return 'fields' in item ? (

@@ -110,6 +110,8 @@ export interface AlarmLogEntry {
   fieldId: string;
   fieldName: string;
   alarmState: AlarmState;
+  builtInType: BuiltInTypeId;
+  /** A Boolean is 0 or 1. */
   value: number | bigint;
   /** The threshold that was crossed, or `null` for a return to normal. */
   threshold: number | null;

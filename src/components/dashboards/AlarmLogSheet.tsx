@@ -11,23 +11,16 @@ import { useWidgetLog, type WidgetLogEntry } from '@/hooks/useWidgetLog';
 import { formatCount } from '@/lib/formatCount';
 import { formatDate } from '@/lib/formatTime';
 import type { Widget } from '@/models/records/dashboard';
-import { formatFloat } from '@/models/values/formatFloat';
+import { formatValue } from '@/models/values/formatValue';
 
 import { AlarmLogRow } from './widgets/AlarmLogRow';
-
-/** An entry does not record its type, so a fraction that is exactly a Float is shown as one. */
-function formatEntryValue({ value }: WidgetLogEntry): string {
-  const isFloat =
-    typeof value === 'number' && !Number.isInteger(value) && Math.fround(value) === value;
-  return isFloat ? formatFloat(value) : String(value);
-}
 
 function renderEntry({ item }: { item: WidgetLogEntry }): ReactElement {
   return (
     <View accessible className="px-5 py-2">
       <AlarmLogRow entry={item} />
       <Text variant="caption" color="foreground-muted">
-        {`${formatDate(item.timeMs)} · Value ${formatEntryValue(item)}`}
+        {`${formatDate(item.timeMs)} · Value ${formatValue(item)}`}
       </Text>
     </View>
   );

@@ -52,11 +52,12 @@ export function applySamples(state: NodeWidgetState, samples: NodeSamples): Node
     if (!isSameReading(previous, reading)) readings.set(widgetId, reading);
     if (alarmState === previous.alarmState) continue;
 
+    const { builtInType } = sample.dataValue;
     const value = getAlarmValue(sample.dataValue);
     const threshold =
       { high: binding.highAlarm, low: binding.lowAlarm, normal: null }[alarmState] ?? null;
     const id = (alarmLog[0]?.id ?? 0) + 1;
-    const entry = { id, timeMs: Date.now(), widgetId, alarmState, value, threshold };
+    const entry = { id, timeMs: Date.now(), widgetId, alarmState, builtInType, value, threshold };
     alarmLog = [entry, ...alarmLog].slice(0, MAX_LOG_ENTRY_COUNT);
   }
   return { ...state, readings, alarmLog };

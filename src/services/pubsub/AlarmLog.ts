@@ -1,10 +1,11 @@
-import type { AlarmState } from '@/models/alarmState';
 import type { PubSubField } from '@/models/records/pubSub';
 import type { DeviceProvider } from '@/platform/device';
 import type { AlarmLogEntry } from '@/stores/pubSubStore';
 
 const MAX_ENTRY_COUNT = 1_000;
 const MIN_HAPTIC_INTERVAL_MS = 1_000;
+
+type Transition = Pick<AlarmLogEntry, 'alarmState' | 'builtInType' | 'value'>;
 
 /** Records the alarm transitions of all fields, and plays a haptic when an alarm starts. */
 export class AlarmLog {
@@ -16,7 +17,7 @@ export class AlarmLog {
 
   constructor(private readonly device: DeviceProvider) {}
 
-  addTransition(field: PubSubField, alarmState: AlarmState, value: number | bigint): void {
+  addTransition(field: PubSubField, { alarmState, builtInType, value }: Transition): void {
     const thresholds = { high: field.highAlarm, low: field.lowAlarm, normal: null };
     this.pendingEntries.push({
       id: this.nextId++,
@@ -25,6 +26,7 @@ export class AlarmLog {
       fieldId: field.id,
       fieldName: field.name,
       alarmState,
+      builtInType,
       value,
       threshold: thresholds[alarmState] ?? null,
     });

@@ -1,7 +1,7 @@
 import { type AlarmState, getNextAlarmState, roundThresholdsToFloat } from '@/models/alarmState';
 import type { Thresholds } from '@/models/records/common';
 import type { PubSubField } from '@/models/records/pubSub';
-import { BuiltInType, type DataValue } from '@/opcua/builtInTypes';
+import { BuiltInType, type BuiltInTypeId, type DataValue } from '@/opcua/builtInTypes';
 import { isBadStatus } from '@/opcua/statusCodes';
 
 import type { AlarmLog } from './AlarmLog';
@@ -20,7 +20,7 @@ export class FieldMonitor {
   /** The latest value that was neither Bad nor NaN. */
   private lastValidValue: number | bigint | null = null;
   private isLatestValueValid = false;
-  private isFloat = false;
+  private builtInType: BuiltInTypeId = BuiltInType.Null;
   private hasNewThresholds = false;
   private floatThresholds: Thresholds;
 
@@ -37,7 +37,7 @@ export class FieldMonitor {
       isNumericValue(dataValue) && !isBadStatus(statusCode) && !Number.isNaN(value);
     if (this.isLatestValueValid) {
       this.lastValidValue = typeof value === 'boolean' ? Number(value) : (value as number | bigint);
-      this.isFloat = dataValue.builtInType === BuiltInType.Float;
+      this.builtInType = dataValue.builtInType;
     }
     if (this.lastValidValue !== null) this.updateAlarmState(this.lastValidValue);
   }
@@ -59,13 +59,13 @@ export class FieldMonitor {
   }
 
   private updateAlarmState(value: number | bigint): void {
-    const thresholds = this.isFloat ? this.floatThresholds : this.record;
+    const thresholds = this.builtInType === BuiltInType.Float ? this.floatThresholds : this.record;
     // The hysteresis of the previous thresholds does not carry over.
     const initialState = this.hasNewThresholds ? 'normal' : this.alarmState;
     this.hasNewThresholds = false;
     const alarmState = getNextAlarmState(initialState, value, thresholds);
     if (alarmState === this.alarmState) return;
     this.alarmState = alarmState;
-    this.alarmLog.addTransition(this.record, alarmState, value);
+    this.alarmLog.addTransition(this.record, { alarmState, builtInType: this.builtInType, value });
   }
 }

@@ -12,7 +12,7 @@ import type { OpcUaClient } from '@/opcua/OpcUaClient';
 import { getSecurityPolicyUri } from '@/opcua/security/securityPolicies';
 
 import { addLineNodes, addStandardNodes } from './opcua/addLineNodes';
-import { addMachineryNodes } from './opcua/addMachineryNodes';
+import { addMachineryNodes, setFillerExecuting } from './opcua/addMachineryNodes';
 import { addPackMlNodes, addPackMlTypes, setPackMlState } from './opcua/addPackMlNodes';
 import { FakeAddressSpace } from './opcua/FakeAddressSpace';
 import { FakeEventSource } from './opcua/FakeEventSource';
@@ -115,6 +115,7 @@ export class FakeOpcUaServer implements LineControls {
 
   setPackMlState(stateName: PackMlStateName): void {
     setPackMlState(this.addressSpace, stateName);
+    setFillerExecuting(this.addressSpace, stateName === 'Execute');
   }
 
   getSessionCount(): number {

@@ -4,7 +4,7 @@ import { formatNodeId } from '@/opcua/nodeId';
 import { NodeClass } from '@/opcua/serviceTypes';
 
 import { addFolder } from './addLineNodes';
-import type { FakeAddressSpace } from './FakeAddressSpace';
+import { type FakeAddressSpace, getChildId } from './FakeAddressSpace';
 import { getModelNamespaceIndex } from './FakeNamespaces';
 import { addStateMachine, setCurrentState } from './stateMachines';
 import { createText } from './structures';
@@ -60,12 +60,18 @@ export function addMachineryNodes(addressSpace: FakeAddressSpace): void {
   });
   addressSpace.addReference(machinesId, NodeIds.Organizes, LineNodeIds.filler);
   addIdentification(addressSpace);
-  const stateMachineId = addStateMachine(addressSpace, {
+  addStateMachine(addressSpace, {
     parentId: LineNodeIds.filler,
     browseName: { namespaceIndex: MACHINERY_INDEX, name: 'MachineryItemState' },
     referenceTypeId: NodeIds.HasAddIn,
     typeDefinitionId: getMachineryNodeId('itemStateType'),
   });
-  const state = { name: 'Executing', id: getMachineryNodeId('executingState') };
-  setCurrentState(addressSpace, stateMachineId, state);
+  setFillerExecuting(addressSpace, true);
+}
+
+export function setFillerExecuting(addressSpace: FakeAddressSpace, isExecuting: boolean): void {
+  const state = isExecuting
+    ? { name: 'Executing', id: getMachineryNodeId('executingState') }
+    : { name: 'NotExecuting', id: getMachineryNodeId('notExecutingState') };
+  setCurrentState(addressSpace, getChildId(LineNodeIds.filler, 'MachineryItemState'), state);
 }

@@ -32,10 +32,8 @@ export function addMachineryBuildingBlocks(
     ...nameplate,
     ProductInstanceUri: `urn:example:machines:${nameplate.SerialNumber}`,
   });
-  addBlock('MachineryItemState_StateMachineType', machineryIndex, 'MachineryItemState', {
-    CurrentState: 'Executing',
-    'CurrentState.Id': makeNodeId(MachineryIds.executingState, machineryIndex),
-  });
+  addBlock('MachineryItemState_StateMachineType', machineryIndex, 'MachineryItemState', {});
+  setMachineExecuting(line, machine, true);
   addBlock('MachineryOperationModeStateMachineType', machineryIndex, 'MachineryOperationMode', {
     CurrentState: 'Processing',
     'CurrentState.Id': makeNodeId(MachineryIds.processingMode, machineryIndex),
@@ -45,6 +43,18 @@ export function addMachineryBuildingBlocks(
     referenceType: 'Organizes',
     isForward: false,
     nodeId: makeNodeId(MachineryIds.machinesFolder, machineryIndex),
+  });
+}
+
+export function setMachineExecuting(
+  line: LineAddressSpace,
+  machine: UAObject,
+  isExecuting: boolean,
+): void {
+  const stateId = isExecuting ? MachineryIds.executingState : MachineryIds.notExecutingState;
+  line.setValues(machine, {
+    'MachineryItemState.CurrentState': isExecuting ? 'Executing' : 'NotExecuting',
+    'MachineryItemState.CurrentState.Id': makeNodeId(stateId, line.getNamespace('machinery').index),
   });
 }
 

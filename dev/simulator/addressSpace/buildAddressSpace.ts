@@ -1,7 +1,7 @@
 import { type AddressSpace, EventNotifierFlags, type UAObject, type UAVariable } from 'node-opcua';
 
 import { addAlarms } from './addAlarms';
-import { addLabeller, addMachineryBuildingBlocks } from './addMachinery';
+import { addLabeller, addMachineryBuildingBlocks, setMachineExecuting } from './addMachinery';
 import { addMethods } from './addMethods';
 import { addPackMlFiller, setPackMlState } from './addPackMlFiller';
 import { addPalletizer } from './addPalletizer';
@@ -59,6 +59,9 @@ export function buildAddressSpace(
     ...addAlarms(line),
     setValue: (nodeId, value, statusCode) => line.setValue(line.getNode(nodeId), value, statusCode),
     getValue: (nodeId) => fromVariant(line.getNode<UAVariable>(nodeId).readValue().value),
-    setPackMlState: (stateName) => setPackMlState(line, stateName),
+    setPackMlState(stateName) {
+      setPackMlState(line, stateName);
+      setMachineExecuting(line, line.getNode(LineNodeIds.filler), stateName === 'Execute');
+    },
   };
 }

@@ -29,6 +29,7 @@ export const MachineryIds = {
   itemIdentificationType: 1004,
   machineIdentificationType: 1012,
   executingState: 5006,
+  notExecutingState: 5007,
   processingMode: 5026,
 } as const;
 

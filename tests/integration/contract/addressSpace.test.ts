@@ -142,6 +142,17 @@ describeContract({ hasCompanionMachines: true, hasExtraNamespace: true }, (conte
       });
     });
 
+    it.each([
+      ['Execute', 'ns=7;i=5006'],
+      ['Suspended', 'ns=7;i=5007'],
+    ])('follows the PackML state %s with the Machinery state %s', async (stateName, value) => {
+      await context.server.setPackMlState(stateName);
+
+      const stateId = await readFillerValue('7:MachineryItemState/0:CurrentState/0:Id');
+
+      expect(stateId).toMatchObject({ value });
+    });
+
     it('has the PackML counters as an array of structures', async () => {
       const counters = await readFillerValue('8:Admin/8:ProdProcessedCount');
 
@@ -154,7 +165,6 @@ describeContract({ hasCompanionMachines: true, hasExtraNamespace: true }, (conte
     it.each([
       ['5:Identification/5:SerialNumber', 'RF40-22-0187'],
       ['5:Identification/7:YearOfConstruction', 2022],
-      ['7:MachineryItemState/0:CurrentState/0:Id', 'ns=7;i=5006'],
       ['8:Status/8:UnitSupportedModes', 'ns=8;i=11'],
     ])('has %s', async (path, value) => {
       expect(await readFillerValue(path)).toMatchObject({ value });

@@ -18,6 +18,15 @@ it('acceptance 1: a fresh install asks for the first workspace and holds no samp
   expect(platform.storage.entries.size).toBe(0);
 });
 
+it.each(['/server/new', '/source/new'])(
+  'redirects a link to %s without a workspace',
+  async (url) => {
+    const { getPathname } = await renderApp({ url });
+
+    expect(getPathname()).toBe('/');
+  },
+);
+
 it('shows the server and table counts of each workspace', async () => {
   await renderWorkspaceList();
 

@@ -61,14 +61,15 @@ export function MachineryWidget({
       </View>
       {rows.map(({ name, label, font }) => (
         <View key={name} className="grow flex-row items-center gap-4 border-t border-border px-3">
-          <Text color="foreground-muted" className="text-[14px] leading-[20px]">
+          <Text variant="compact" color="foreground-muted">
             {label}
           </Text>
           <Text
+            variant="compact"
             font={font}
             color={details && !status.isStale ? 'foreground' : 'stale'}
             numberOfLines={1}
-            className="flex-1 text-right text-[14px] leading-[20px]"
+            className="flex-1 text-right"
           >
             {details?.[name] ?? NO_VALUE_TEXT}
           </Text>

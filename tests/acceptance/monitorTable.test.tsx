@@ -92,7 +92,8 @@ describe('load', () => {
     valueCellSpy.mockClear();
 
     opcUaServer.setValue(speedSetpoint, 1300);
-    await advanceTime(1_000);
+    // One poll interval, and the tasks in which the rows render.
+    await advanceTime(1_100);
 
     expect(valueCellSpy.mock.calls.map(([props]) => props.text)).toEqual(['1300']);
   });

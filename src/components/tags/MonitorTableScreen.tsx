@@ -24,6 +24,7 @@ import { RefreshBar } from './RefreshBar';
 import { TableBanners } from './TableBanners';
 import { TableMenu } from './TableMenu';
 import { TagList } from './TagList';
+import { createTableSource } from './useTagReading';
 
 interface MonitorTableScreenProps {
   server: Server;
@@ -43,7 +44,7 @@ export function MonitorTableScreen({
   );
   const isConnected = useServerSession(server.id) !== null;
   const poller = useTagPoller(server, tags, table.cyclic);
-  const source = useMemo(() => ({ poller, isCyclic: table.cyclic }), [poller, table.cyclic]);
+  const source = useMemo(() => createTableSource(poller, table.cyclic), [poller, table.cyclic]);
   const [isReading, runAction] = useServerAction();
   const readTags = (): void => runAction(() => poller.readTags());
   useWakeLock(table.cyclic && tags.length > 0);

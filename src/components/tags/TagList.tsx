@@ -26,6 +26,11 @@ interface TagListProps {
   source: TableSource;
 }
 
+/** Rows are recycled within a type, so that scrolling does not mount and unmount their icons. */
+function getRowType(tag: Tag): string {
+  return tag.writable ? 'writable' : 'readOnly';
+}
+
 function GestureHint(): ReactElement {
   return (
     <Text variant="caption" color="foreground-muted" className="px-6 pt-4 text-center">
@@ -84,6 +89,7 @@ export function TagList({ server, tags, source }: TagListProps): ReactElement {
         data={tags}
         drawDistance={DRAW_DISTANCE}
         keyExtractor={(tag) => tag.id}
+        getItemType={getRowType}
         renderItem={({ item }) => <TagRow tag={item} source={source} onAction={runAction} />}
         ListFooterComponent={GestureHint}
         refreshControl={

@@ -1,12 +1,23 @@
+import { useSyncExternalStore } from 'react';
 import { useStore } from 'zustand';
 
+import { createBatchedSubscribe, type Subscribe } from '@/lib/createBatchedSubscribe';
 import type { TagReading } from '@/models/tags/tagReading';
 import type { TagPoller } from '@/services/tags/TagPoller';
+
+/** Rendering every row of a poll in one task would delay scrolling by several frames. */
+const ROWS_PER_TASK = 3;
 
 /** What the rows and sheets of one Monitor Table share. */
 export interface TableSource {
   poller: TagPoller;
   isCyclic: boolean;
+  subscribeInBatches: Subscribe;
+}
+
+export function createTableSource(poller: TagPoller, isCyclic: boolean): TableSource {
+  const subscribeInBatches = createBatchedSubscribe(poller.store.subscribe, ROWS_PER_TASK);
+  return { poller, isCyclic, subscribeInBatches };
 }
 
 interface TagDisplayState {
@@ -15,10 +26,15 @@ interface TagDisplayState {
   staleLabel: string | null;
 }
 
-/** Re-renders only when the reading of `tagId` changes, or when the table stops or starts being live. */
-export function useTagReading({ poller, isCyclic }: TableSource, tagId: string): TagDisplayState {
-  const reading = useStore(poller.store, (state) => state.readings.get(tagId));
-  const isLive = useStore(poller.store, (state) => state.isLive);
+/**
+ * Re-renders only when the reading of `tagId` changes, or when the table stops or starts being live.
+ * Only changes between two live polls are batched; every other change renders at once.
+ */
+export function useTagReading(source: TableSource, tagId: string): TagDisplayState {
+  const { store } = source.poller;
+  const isLive = useStore(store, (state) => state.isLive);
+  const subscribe = isLive ? source.subscribeInBatches : store.subscribe;
+  const reading = useSyncExternalStore(subscribe, () => store.getState().readings.get(tagId));
   if (isLive) return { reading, staleLabel: null };
-  return { reading, staleLabel: isCyclic ? 'Stale' : 'Not live' };
+  return { reading, staleLabel: source.isCyclic ? 'Stale' : 'Not live' };
 }

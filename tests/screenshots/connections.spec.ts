@@ -64,6 +64,7 @@ test('imported server', async ({ page, preview, simulator }) => {
     await clickButtons(page, 'Connect');
     await captureState(page, 'connections/placeholder-connecting', 'Connecting');
     await page.goto('/table/table-1');
+    await clickButtons(page, 'Connect');
     await captureState(page, 'connections/banner-timeout', 'The server stopped answering');
   } finally {
     await proxy.stop();

@@ -63,7 +63,7 @@ describe('skipRepeatedString', () => {
   it.each(['', 'A', 'Tag1', 'Füllstand'])('skips a repetition of "%s"', (text) => {
     const reader = readFirstString(text, text);
 
-    expect(reader.skipRepeatedString(0)).toBe(true);
+    expect(reader.skipRepeatedString(4, reader.offset - 4)).toBe(true);
     expect(reader.remainingByteCount).toBe(0);
   });
 
@@ -72,7 +72,7 @@ describe('skipRepeatedString', () => {
     (text) => {
       const reader = readFirstString('012345', text);
 
-      expect(reader.skipRepeatedString(0)).toBe(false);
+      expect(reader.skipRepeatedString(4, 6)).toBe(false);
       expect(reader.readString()).toBe(text);
     },
   );

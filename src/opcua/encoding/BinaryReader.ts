@@ -12,7 +12,7 @@ const MAX_NESTING_DEPTH = 100;
 const HIGH_WORD_MS = Math.floor(2 ** 32 / TICKS_PER_MS);
 const HIGH_WORD_REMAINDER_TICKS = 2 ** 32 % TICKS_PER_MS;
 
-const utf8Decoder = new TextDecoder('utf-8', { ignoreBOM: true });
+export const utf8Decoder = new TextDecoder('utf-8', { ignoreBOM: true });
 
 /**
  * Reads the primitive types of OPC 10000-6 §5.2.2, and throws a `DecodingError` instead of reading
@@ -111,16 +111,21 @@ export class BinaryReader {
     const { offset } = this;
     const endOffset = (this.offset = offset + byteCount);
     if (endOffset > this.byteLength) throw this.createLengthError(offset, byteCount);
-    return this.decodeText(offset, endOffset);
+    return utf8Decoder.decode(this.bytes.subarray(offset, endOffset));
   }
 
-  /** Skips the next String if its bytes equal those of the String read at `earlierOffset`. */
-  skipRepeatedString(earlierOffset: number): boolean {
+  /** Reads the prefix of a String and returns the byte count of its text, which is 0 for null. */
+  readStringLength(): number {
+    const byteCount = this.readInt32();
+    return byteCount < 0 ? 0 : byteCount;
+  }
+
+  /** Skips the next String if its text equals the `byteCount` bytes of the text at `textOffset`. */
+  skipRepeatedString(textOffset: number, byteCount: number): boolean {
     const { offset, view } = this;
-    const byteCount = view.getInt32(earlierOffset, true);
+    const earlierOffset = textOffset - 4;
     const endOffset = offset + 4 + byteCount;
-    if (byteCount < 0 || endOffset > this.byteLength) return false;
-    if (view.getInt32(offset, true) !== byteCount) return false;
+    if (endOffset > this.byteLength || view.getInt32(offset, true) !== byteCount) return false;
     // Four bytes at a time from the end; the last comparison may overlap the equal lengths.
     for (let index = byteCount; index > 0; index -= 4) {
       if (view.getInt32(offset + index) !== view.getInt32(earlierOffset + index)) return false;
@@ -185,10 +190,6 @@ export class BinaryReader {
     const value = decodeValue(this);
     this.nestingDepth--;
     return value;
-  }
-
-  protected decodeText(offset: number, endOffset: number): string {
-    return utf8Decoder.decode(this.bytes.subarray(offset, endOffset));
   }
 
   private createLengthError(offset: number, byteCount: number): DecodingError {

@@ -12,6 +12,7 @@ import {
 import type { BinaryReader } from './BinaryReader';
 import type { BinaryWriter } from './BinaryWriter';
 import { DecodingError } from './DecodingError';
+import type { StringBatch } from './StringBatch';
 
 // The encoding byte of a NodeId (OPC 10000-6 §5.2.2.9).
 const TWO_BYTE_FORMAT = 0;
@@ -41,7 +42,40 @@ export function decodeExpandedNodeId(
   reader: BinaryReader,
   namespaceUris: readonly string[] = [],
 ): ExpandedNodeId {
+  return decodeExpandedNodeIdFields(reader, reader.readByte(), namespaceUris);
+}
+
+/**
+ * Returns the start of an ExpandedNodeId's text, and adds the remainder to `strings`: the
+ * identifier of a plain String NodeId, and an empty String for any other NodeId.
+ */
+export function decodeExpandedNodeIdStart(
+  reader: BinaryReader,
+  namespaceUris: readonly string[],
+  strings: StringBatch,
+): string {
   const encodingByte = reader.readByte();
+  if (encodingByte !== STRING_FORMAT) {
+    const nodeId = decodeExpandedNodeIdFields(reader, encodingByte, namespaceUris);
+    strings.addEmptyString();
+    return nodeId;
+  }
+  const prefix = decodeStringIdPrefix(reader);
+  const byteCount = reader.readStringLength();
+  strings.addString(reader.skipBytes(byteCount), byteCount);
+  return prefix;
+}
+
+function decodeStringIdPrefix(reader: BinaryReader): string {
+  const namespaceIndex = reader.readUInt16();
+  return (stringIdPrefixes[namespaceIndex] ??= formatNodeId(namespaceIndex, 's='));
+}
+
+function decodeExpandedNodeIdFields(
+  reader: BinaryReader,
+  encodingByte: number,
+  namespaceUris: readonly string[],
+): ExpandedNodeId {
   const nodeId = decodeNodeIdFields(reader, encodingByte & FORMAT_MASK);
   if (encodingByte <= FORMAT_MASK) return nodeId;
   const namespaceUri = encodingByte & HAS_NAMESPACE_URI ? reader.readString() : null;
@@ -62,11 +96,8 @@ function decodeNodeIdFields(reader: BinaryReader, format: number): NodeId {
       return formatNodeId(reader.readByte(), `i=${reader.readUInt16()}`);
     case NUMERIC_FORMAT:
       return formatNodeId(reader.readUInt16(), `i=${reader.readUInt32()}`);
-    case STRING_FORMAT: {
-      const namespaceIndex = reader.readUInt16();
-      const prefix = (stringIdPrefixes[namespaceIndex] ??= formatNodeId(namespaceIndex, 's='));
-      return prefix + (reader.readString() ?? '');
-    }
+    case STRING_FORMAT:
+      return decodeStringIdPrefix(reader) + (reader.readString() ?? '');
     case GUID_FORMAT:
       return formatNodeId(reader.readUInt16(), `g=${reader.readGuid()}`);
     case BYTE_STRING_FORMAT: {

@@ -26,14 +26,19 @@ export function decodeLocalizedText(reader: BinaryReader): LocalizedText {
 }
 
 /**
- * Returns the text of a LocalizedText, or `null` if it repeats the QualifiedName that was read at
- * `browseNameOffset`. Most display names do, and decoding text is most of the cost of a Browse.
+ * Returns the text of a LocalizedText, or `null` if it repeats the name whose bytes start at
+ * `nameOffset`. Most display names repeat the BrowseName, and comparing costs less than decoding.
  */
-export function decodeDistinctText(reader: BinaryReader, browseNameOffset: number): string | null {
+export function decodeDistinctText(
+  reader: BinaryReader,
+  nameOffset: number,
+  nameByteCount: number,
+): string | null {
   const mask = reader.readByte();
   if (mask & HAS_LOCALE) reader.readByteString();
-  const nameOffset = browseNameOffset + 2;
-  return mask & HAS_TEXT && !reader.skipRepeatedString(nameOffset) ? reader.readString() : null;
+  return mask & HAS_TEXT && !reader.skipRepeatedString(nameOffset, nameByteCount)
+    ? reader.readString()
+    : null;
 }
 
 export function encodeLocalizedText(writer: BinaryWriter, { locale, text }: LocalizedText): void {

@@ -1,6 +1,7 @@
 import { createBrowseCodec } from './createBrowseCodec';
 import { parseHex } from '../../../tests/support/parseHex';
 import { BinaryReader } from '../encoding/BinaryReader';
+import { DecodingError } from '../encoding/DecodingError';
 import { BrowseService } from '../generated/services';
 
 const FIELDS = {
@@ -44,6 +45,12 @@ it.each([
   ['resolves a known namespace URI', { nodeId: '80 05 01000000 75' }, { nodeId: 'ns=1;i=5' }],
   ['keeps an unknown namespace URI', { nodeId: '80 05 01000000 76' }, { nodeId: 'nsu=v;i=5' }],
   ['keeps the id of a remote node', { nodeId: '40 05 01000000' }, { nodeId: 'svr=1;i=5' }],
+  ['decodes a String NodeId', { nodeId: '03 0200 03000000 41c3a4' }, { nodeId: 'ns=2;s=Aä' }],
+  [
+    'resolves the namespace URI of a String NodeId',
+    { nodeId: '83 0000 01000000 58 01000000 75' },
+    { nodeId: 'ns=1;s=X' },
+  ],
   ['replaces a missing display name', { displayName: '00' }, { displayName: 'A' }],
   [
     'skips the locale of a display name',
@@ -58,4 +65,8 @@ it.each([
   ['omits a null type definition', { typeDefinition: '00 00' }, { typeDefinitionId: null }],
 ])('%s', (_behaviour, changedFields, expectedFields) => {
   expect(decodePage(changedFields).references).toMatchObject([expectedFields]);
+});
+
+it('refuses a name that would shift the names of later references', () => {
+  expect(() => decodePage({ browseName: '0200 04000000 411f1e42' })).toThrow(DecodingError);
 });

@@ -1,8 +1,12 @@
-import type { BinaryReader } from '../encoding/BinaryReader';
-import { decodeExpandedNodeId, decodeNodeId } from '../encoding/nodeIdCodec';
+import { BinaryReader } from '../encoding/BinaryReader';
+import {
+  decodeExpandedNodeId,
+  decodeExpandedNodeIdStart,
+  decodeNodeId,
+} from '../encoding/nodeIdCodec';
 import type { ServiceCodec } from '../encoding/ServiceCodec';
-import { TextBlockReader } from '../encoding/TextBlockReader';
-import { decodeDistinctText, decodeQualifiedName } from '../encoding/textCodecs';
+import { StringBatch } from '../encoding/StringBatch';
+import { decodeDistinctText } from '../encoding/textCodecs';
 import { isNullNodeId } from '../nodeId';
 import type { BrowseOutcome, Reference } from '../serviceTypes';
 
@@ -13,38 +17,58 @@ export interface BrowsePage extends BrowseOutcome {
 
 /**
  * Makes Browse or BrowseNext decode straight to `Reference`s. Converting the generated types
- * afterwards would take about a third more CPU time for a large folder.
+ * afterwards would take about a third more CPU time for a large folder. Decoding overwrites the
+ * response message.
  */
 export function createBrowseCodec<Request>(
   service: ServiceCodec<Request, unknown>,
   namespaceUris: readonly string[],
 ): ServiceCodec<Request, { results: BrowsePage[] }> {
-  /** A ReferenceDescription (OPC 10000-4 §7.30). */
+  return {
+    ...service,
+    decodeResponse: (reader) => ({
+      results: decodePages(reader.readBytes(reader.remainingByteCount), namespaceUris),
+    }),
+  };
+}
+
+/** Overwrites `bytes`, so the pages hold no view of it. */
+function decodePages(bytes: Uint8Array, namespaceUris: readonly string[]): BrowsePage[] {
+  const strings = new StringBatch(bytes);
+
+  /** A ReferenceDescription (OPC 10000-4 §7.30), without the two Strings that it adds to `strings`. */
   function decodeReference(reader: BinaryReader): Reference {
     const referenceTypeId = decodeNodeId(reader);
     reader.skipBytes(1); // isForward
-    const nodeId = decodeExpandedNodeId(reader, namespaceUris);
-    const browseNameOffset = reader.offset;
-    const browseName = decodeQualifiedName(reader);
-    const displayName = decodeDistinctText(reader, browseNameOffset) || browseName.name;
+    const nodeId = decodeExpandedNodeIdStart(reader, namespaceUris, strings);
+    const browseName = { namespaceIndex: reader.readUInt16(), name: '' };
+    const nameByteCount = reader.readStringLength();
+    const nameOffset = reader.skipBytes(nameByteCount);
+    const displayName = decodeDistinctText(reader, nameOffset, nameByteCount) ?? '';
+    strings.addString(nameOffset, nameByteCount);
     const nodeClass = reader.readInt32();
     const typeDefinition = decodeExpandedNodeId(reader, namespaceUris);
     const typeDefinitionId = isNullNodeId(typeDefinition) ? null : typeDefinition;
     return { referenceTypeId, nodeId, browseName, displayName, nodeClass, typeDefinitionId };
   }
 
-  function decodePage(reader: BinaryReader): BrowsePage {
-    return {
-      statusCode: reader.readUInt32(),
-      continuationPoint: reader.readByteString(),
-      references: reader.readArray(decodeReference),
-    };
-  }
+  const pages = new BinaryReader(bytes).readArray((reader) => ({
+    statusCode: reader.readUInt32(),
+    continuationPoint: reader.readByteString()?.slice() ?? null,
+    references: reader.readArray(decodeReference),
+  }));
+  completeReferences(pages, strings.decodeStrings());
+  return pages;
+}
 
-  function decodeResponse(reader: BinaryReader): { results: BrowsePage[] } {
-    const resultsReader = new TextBlockReader(reader.readBytes(reader.remainingByteCount));
-    return { results: resultsReader.readArray(decodePage) };
+/** `texts` holds the remainder of the NodeId and the name of each reference, in order. */
+function completeReferences(pages: readonly BrowsePage[], texts: readonly string[]): void {
+  let textIndex = 0;
+  for (const { references } of pages) {
+    references.forEach((reference) => {
+      reference.nodeId += texts[textIndex++];
+      reference.browseName.name = texts[textIndex++] as string;
+      reference.displayName ||= reference.browseName.name;
+    });
   }
-
-  return { ...service, decodeResponse };
 }

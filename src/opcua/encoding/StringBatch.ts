@@ -1,0 +1,43 @@
+import { utf8Decoder } from './BinaryReader';
+import { DecodingError } from './DecodingError';
+
+// Two control characters, which NodeIds and names may not contain (OPC 10000-6 §5.1.12).
+const UNIT_SEPARATOR = 0x1f;
+const RECORD_SEPARATOR = 0x1e;
+const TERMINATOR = String.fromCharCode(UNIT_SEPARATOR, RECORD_SEPARATOR);
+
+/**
+ * Decodes the identifiers and names of one message in one `TextDecoder` call, because a call costs
+ * more than the bytes of a name. It moves them to the start of `message`, over bytes that the caller
+ * has already read: a terminator is shorter than the length prefix of a String.
+ */
+export class StringBatch {
+  private byteCount = 0;
+  private stringCount = 0;
+
+  constructor(private readonly message: Uint8Array) {}
+
+  /** `offset` must increase from call to call. Overwrites bytes before `offset + byteCount`. */
+  addString(offset: number, byteCount: number): void {
+    this.message.copyWithin(this.byteCount, offset, offset + byteCount);
+    this.byteCount += byteCount;
+    this.addEmptyString();
+  }
+
+  /** The caller must have read at least two bytes since the previous String. */
+  addEmptyString(): void {
+    this.message[this.byteCount++] = UNIT_SEPARATOR;
+    this.message[this.byteCount++] = RECORD_SEPARATOR;
+    this.stringCount++;
+  }
+
+  /** Returns the Strings in order. Throws a `DecodingError` if one contains the terminator. */
+  decodeStrings(): string[] {
+    const strings = utf8Decoder.decode(this.message.subarray(0, this.byteCount)).split(TERMINATOR);
+    strings.pop();
+    if (strings.length !== this.stringCount) {
+      throw new DecodingError(`one of stringCount ${this.stringCount} Strings has U+001F U+001E`);
+    }
+    return strings;
+  }
+}

@@ -42,7 +42,6 @@ export const DECODED_STRUCTURE_NAMES = [
   'EnumValueType',
   'EUInformation',
   'EventNotificationList',
-  'HistoryData',
   'Range',
   'StructureDefinition',
 ];

@@ -2,10 +2,11 @@ import { DecodingError } from '@/opcua/encoding/DecodingError';
 import { unpackExtensionObject } from '@/opcua/encoding/extensionObject';
 import { decodeResponseMessage } from '@/opcua/encoding/serviceMessages';
 import { ServiceError } from '@/opcua/errors';
-import { decodeEventNotificationList, decodeHistoryData } from '@/opcua/generated/decoders';
+import { decodeEventNotificationList } from '@/opcua/generated/decoders';
 import * as services from '@/opcua/generated/services';
 import { createBrowseCodec } from '@/opcua/services/createBrowseCodec';
 import { createServerEvent } from '@/opcua/services/events/eventFields';
+import { decodeHistoryValues } from '@/opcua/services/readHistory';
 
 import { generateMutations } from '../support/mutateBytes';
 import { REFERENCE_RESPONSES } from '../support/referenceResponses';
@@ -19,7 +20,7 @@ const CODECS = {
 function decodeMessage(serviceName: string, bytes: Uint8Array): void {
   const { response } = decodeResponseMessage(CODECS[serviceName], bytes);
   for (const { historyData } of serviceName === 'HistoryReadService' ? response.results : []) {
-    unpackExtensionObject(historyData, historyData.typeId, decodeHistoryData);
+    unpackExtensionObject(historyData, historyData.typeId, decodeHistoryValues);
   }
   for (const data of response.notificationMessage?.notificationData ?? []) {
     const list = unpackExtensionObject(data, data.typeId, decodeEventNotificationList);
@@ -37,7 +38,8 @@ export function mutateBinaryMessages(mutationCount: number, seed: number): strin
   const violations: string[] = [];
   for (const { sampleIndex, bytes } of generateMutations(samples, mutationCount, seed)) {
     try {
-      decodeMessage(serviceNames[sampleIndex], bytes);
+      // The Browse codec overwrites its input.
+      decodeMessage(serviceNames[sampleIndex], bytes.slice());
     } catch (error) {
       if (error instanceof DecodingError || error instanceof ServiceError) continue;
       violations.push(

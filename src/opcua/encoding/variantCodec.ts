@@ -120,7 +120,8 @@ export function decodeVariant(reader: BinaryReader): Variant {
   return variant;
 }
 
-export function decodeDataValue(reader: BinaryReader): DataValue {
+/** Without `needsBothTimestamps`, the server timestamp is decoded only if the source has none. */
+export function decodeDataValue(reader: BinaryReader, needsBothTimestamps = true): DataValue {
   const mask = reader.readByte();
   const variantMask = mask & HAS_VALUE ? reader.readByte() : BuiltInType.Null;
   const dataValue: DataValue = {
@@ -139,7 +140,13 @@ export function decodeDataValue(reader: BinaryReader): DataValue {
   if (mask & HAS_STATUS_CODE) dataValue.statusCode = reader.readUInt32();
   if (mask & HAS_SOURCE_TIMESTAMP) dataValue.sourceTimestampMs = reader.readOptionalDateTime();
   if (mask & HAS_SOURCE_PICOSECONDS) reader.skipBytes(2);
-  if (mask & HAS_SERVER_TIMESTAMP) dataValue.serverTimestampMs = reader.readOptionalDateTime();
+  if (mask & HAS_SERVER_TIMESTAMP) {
+    if (needsBothTimestamps || dataValue.sourceTimestampMs === null) {
+      dataValue.serverTimestampMs = reader.readOptionalDateTime();
+    } else {
+      reader.skipBytes(8);
+    }
+  }
   if (mask & HAS_SERVER_PICOSECONDS) reader.skipBytes(2);
   return dataValue;
 }

@@ -67,6 +67,23 @@ it('requests a finite page size and no bounding values', async () => {
   expect(requests.map(decodeDetails)).toEqual([{ numValuesPerNode: 5_000, returnBounds: false }]);
 });
 
+it('skips a server timestamp that accompanies a source timestamp', async () => {
+  const values = createValues(2);
+  const page = createPage(values.map((value) => ({ ...value, serverTimestampMs: 500 })));
+
+  const { outcome } = await readPages([page]);
+
+  expect(outcome.values).toEqual(values);
+});
+
+it('keeps the server timestamp of a value without a source timestamp', async () => {
+  const value = { ...createValue(null), serverTimestampMs: 500 };
+
+  const { outcome } = await readPages([createPage([value])]);
+
+  expect(outcome.values).toEqual([value]);
+});
+
 it('follows continuation points across small and empty pages, and reports progress', async () => {
   const onProgress = jest.fn();
   const pages = [

@@ -1,6 +1,7 @@
 import type { DataValue } from '../builtInTypes';
+import type { BinaryReader } from '../encoding/BinaryReader';
 import { packExtensionObject, unpackExtensionObject } from '../encoding/extensionObject';
-import { decodeHistoryData } from '../generated/decoders';
+import { decodeDataValue } from '../encoding/variantCodec';
 import { encodeReadRawModifiedDetails } from '../generated/encoders';
 import { TimestampsToReturn } from '../generated/enumerations';
 import { NodeIds } from '../generated/NodeIds';
@@ -106,13 +107,18 @@ function createRequest(
   };
 }
 
+/** A HistoryData (OPC 10000-11 §6.6.2). Some servers add server timestamps that were not requested. */
+export function decodeHistoryValues(reader: BinaryReader): DataValue[] {
+  return reader.readArray(() => decodeDataValue(reader, false));
+}
+
 function decodePage(
   { historyData, ...result }: HistoryReadResult,
   query: HistoryQuery,
 ): HistoryPage {
   if (historyData.body === null || historyData.body.length === 0) return { ...result, values: [] };
   const encodingId = NodeIds.HistoryData_Encoding_DefaultBinary;
-  const values = unpackExtensionObject(historyData, encodingId, decodeHistoryData)?.dataValues;
+  const values = unpackExtensionObject(historyData, encodingId, decodeHistoryValues);
   if (!values) return { ...result, statusCode: StatusCodes.BadDecodingError, values: [] };
   return { ...result, values: trimBoundingValues(values, query) };
 }

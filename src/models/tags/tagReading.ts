@@ -34,10 +34,10 @@ const EMPTY_TREND: readonly number[] = [];
 export function appendTrendSample(trend: readonly number[], sample: number): readonly number[] {
   const isGap = !Number.isFinite(sample);
   if (isGap ? trend.length === 0 : trend.length === 1 && trend[0] === sample) return trend;
-  const samples = trend.slice(1 - MAX_TREND_SAMPLE_COUNT);
-  if (!isGap && samples.every((other) => other === sample)) return [sample];
-  if (isGap && samples.every(Number.isNaN)) return EMPTY_TREND;
-  return samples.concat(isGap ? NaN : sample);
+  const samples = trend.concat([isGap ? NaN : sample]);
+  if (samples.length > MAX_TREND_SAMPLE_COUNT) samples.shift();
+  if (isGap) return samples.every(Number.isNaN) ? EMPTY_TREND : samples;
+  return samples.every((other) => other === sample) ? [sample] : samples;
 }
 
 function getTrendSample(link: ResolvedTagLink, dataValue: DataValue): number {

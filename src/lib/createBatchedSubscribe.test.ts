@@ -1,3 +1,7 @@
+import {
+  unstable_scheduleCallback as scheduleCallback,
+  unstable_UserBlockingPriority as UserBlockingPriority,
+} from 'scheduler';
 import { createStore } from 'zustand/vanilla';
 
 import { createBatchedSubscribe } from './createBatchedSubscribe';
@@ -14,45 +18,59 @@ function subscribeListeners() {
   return { notifiedNames, changeStore, unsubscribeFirst };
 }
 
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
+/** In Node, the scheduler starts each task with `setImmediate`. */
+async function waitForTasks(taskCount) {
+  for (let index = 0; index < taskCount; index++) await new Promise(setImmediate);
+}
 
-it('notifies one batch in each task', () => {
+afterEach(() => waitForTasks(3));
+
+it('notifies one batch in each task', async () => {
   const { notifiedNames, changeStore } = subscribeListeners();
 
   changeStore();
-  jest.runOnlyPendingTimers();
+  await waitForTasks(1);
 
   expect(notifiedNames).toEqual(['a', 'b']);
 });
 
-it('notifies each listener once for changes that precede its batch', () => {
+it('notifies each listener once for changes that precede its batch', async () => {
   const { notifiedNames, changeStore } = subscribeListeners();
 
   changeStore();
   changeStore();
-  jest.runAllTimers();
+  await waitForTasks(5);
 
   expect(notifiedNames).toEqual(['a', 'b', 'c']);
 });
 
-it('notifies the listener that has been pending longest first', () => {
+it('notifies the listener that has been pending longest first', async () => {
   const { notifiedNames, changeStore } = subscribeListeners();
   changeStore();
-  jest.runOnlyPendingTimers();
+  await waitForTasks(1);
 
   changeStore();
-  jest.runOnlyPendingTimers();
+  await waitForTasks(5);
 
-  expect(notifiedNames).toEqual(['a', 'b', 'c', 'a']);
+  expect(notifiedNames).toEqual(['a', 'b', 'c', 'a', 'b']);
 });
 
-it('does not notify a listener that unsubscribes while it is pending', () => {
+it('does not notify a listener that unsubscribes while it is pending', async () => {
   const { notifiedNames, changeStore, unsubscribeFirst } = subscribeListeners();
 
   changeStore();
   unsubscribeFirst();
-  jest.runAllTimers();
+  await waitForTasks(5);
 
   expect(notifiedNames).toEqual(['b', 'c']);
+});
+
+it('notifies after the render that a later scroll event has scheduled', async () => {
+  const { notifiedNames, changeStore } = subscribeListeners();
+
+  changeStore();
+  scheduleCallback(UserBlockingPriority, () => void notifiedNames.push('render'));
+  await waitForTasks(5);
+
+  expect(notifiedNames).toEqual(['render', 'a', 'b', 'c']);
 });

@@ -1,9 +1,17 @@
+import {
+  unstable_NormalPriority as NormalPriority,
+  unstable_scheduleCallback as scheduleCallback,
+} from 'scheduler';
+
 /** Registers `listener` and returns the unsubscribe function. */
 export type Subscribe = (listener: () => void) => () => void;
 
 /**
  * Wraps `subscribe` so that a change notifies at most `batchSize` listeners in each of the following
  * tasks, oldest first. Scroll and touch events can then run between the renders of one change.
+ *
+ * The tasks are in React's queue, behind the renders that those events have requested. A timer
+ * could precede such a render, and React would then perform both renders in one task.
  */
 export function createBatchedSubscribe(subscribe: Subscribe, batchSize: number): Subscribe {
   const pendingListeners = new Set<() => void>();
@@ -12,7 +20,7 @@ export function createBatchedSubscribe(subscribe: Subscribe, batchSize: number):
   function scheduleBatch(): void {
     if (isScheduled || pendingListeners.size === 0) return;
     isScheduled = true;
-    setTimeout(notifyBatch, 0);
+    scheduleCallback(NormalPriority, notifyBatch);
   }
 
   function notifyBatch(): void {
@@ -21,7 +29,8 @@ export function createBatchedSubscribe(subscribe: Subscribe, batchSize: number):
       pendingListeners.delete(listener);
       listener();
     }
-    scheduleBatch();
+    // Scheduled directly, the next batch could run in this task, before React has rendered this one.
+    queueMicrotask(scheduleBatch);
   }
 
   return (listener) => {

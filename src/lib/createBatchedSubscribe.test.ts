@@ -1,15 +1,20 @@
 import {
   unstable_scheduleCallback as scheduleCallback,
-  unstable_UserBlockingPriority as UserBlockingPriority,
+  unstable_NormalPriority as NormalPriority,
 } from 'scheduler';
 import { createStore } from 'zustand/vanilla';
 
 import { createBatchedSubscribe } from './createBatchedSubscribe';
 
+const MAX_DELAY_MS = 500;
+
 /** Subscribes the listeners `a`, `b` and `c` with a batch size of 2. */
 function subscribeListeners() {
   const store = createStore(() => 0);
-  const subscribe = createBatchedSubscribe(store.subscribe, 2);
+  const subscribe = createBatchedSubscribe(store.subscribe, {
+    batchSize: 2,
+    maxDelayMs: MAX_DELAY_MS,
+  });
   const notifiedNames = [];
   const [unsubscribeFirst] = ['a', 'b', 'c'].map((name) =>
     subscribe(() => notifiedNames.push(name)),
@@ -23,7 +28,11 @@ async function waitForTasks(taskCount) {
   for (let index = 0; index < taskCount; index++) await new Promise(setImmediate);
 }
 
-afterEach(() => waitForTasks(3));
+beforeEach(() => jest.useFakeTimers({ doNotFake: ['setImmediate', 'queueMicrotask', 'nextTick'] }));
+afterEach(async () => {
+  await waitForTasks(3);
+  jest.useRealTimers();
+});
 
 it('notifies one batch in each task', async () => {
   const { notifiedNames, changeStore } = subscribeListeners();
@@ -69,8 +78,37 @@ it('notifies after the render that a later scroll event has scheduled', async ()
   const { notifiedNames, changeStore } = subscribeListeners();
 
   changeStore();
-  scheduleCallback(UserBlockingPriority, () => void notifiedNames.push('render'));
+  scheduleCallback(NormalPriority, () => void notifiedNames.push('render'));
   await waitForTasks(5);
 
   expect(notifiedNames).toEqual(['render', 'a', 'b', 'c']);
+});
+
+it('notifies all listeners after maxDelayMs when no batch has run', () => {
+  const { notifiedNames, changeStore } = subscribeListeners();
+
+  changeStore();
+  jest.advanceTimersByTime(MAX_DELAY_MS);
+
+  expect(notifiedNames).toEqual(['a', 'b', 'c']);
+});
+
+it('does not postpone the deadline for a later change', () => {
+  const { notifiedNames, changeStore } = subscribeListeners();
+  changeStore();
+  jest.advanceTimersByTime(MAX_DELAY_MS - 1);
+
+  changeStore();
+  jest.advanceTimersByTime(1);
+
+  expect(notifiedNames).toEqual(['a', 'b', 'c']);
+});
+
+it('cancels the deadline when the last batch has run', async () => {
+  const { changeStore } = subscribeListeners();
+
+  changeStore();
+  await waitForTasks(2);
+
+  expect(jest.getTimerCount()).toBe(0);
 });

@@ -1,10 +1,16 @@
 import {
-  unstable_NormalPriority as NormalPriority,
+  unstable_LowPriority as LowPriority,
   unstable_scheduleCallback as scheduleCallback,
 } from 'scheduler';
 
 /** Registers `listener` and returns the unsubscribe function. */
 export type Subscribe = (listener: () => void) => () => void;
+
+interface BatchOptions {
+  batchSize: number;
+  /** After this time without an empty queue, all pending listeners are notified in one task. */
+  maxDelayMs: number;
+}
 
 /**
  * Wraps `subscribe` so that a change notifies at most `batchSize` listeners in each of the following
@@ -13,29 +19,39 @@ export type Subscribe = (listener: () => void) => () => void;
  * The tasks are in React's queue, behind the renders that those events have requested. A timer
  * could precede such a render, and React would then perform both renders in one task.
  */
-export function createBatchedSubscribe(subscribe: Subscribe, batchSize: number): Subscribe {
+export function createBatchedSubscribe(
+  subscribe: Subscribe,
+  { batchSize, maxDelayMs }: BatchOptions,
+): Subscribe {
   const pendingListeners = new Set<() => void>();
   let isScheduled = false;
+  let deadlineTimer: ReturnType<typeof setTimeout> | undefined;
+
+  function notifyListeners(listenerCount: number): void {
+    for (const listener of [...pendingListeners].slice(0, listenerCount)) {
+      pendingListeners.delete(listener);
+      listener();
+    }
+    if (pendingListeners.size > 0) return;
+    clearTimeout(deadlineTimer);
+    deadlineTimer = undefined;
+  }
 
   function scheduleBatch(): void {
     if (isScheduled || pendingListeners.size === 0) return;
     isScheduled = true;
-    scheduleCallback(NormalPriority, notifyBatch);
-  }
-
-  function notifyBatch(): void {
-    isScheduled = false;
-    for (const listener of [...pendingListeners].slice(0, batchSize)) {
-      pendingListeners.delete(listener);
-      listener();
-    }
-    // Scheduled directly, the next batch could run in this task, before React has rendered this one.
-    queueMicrotask(scheduleBatch);
+    scheduleCallback(LowPriority, () => {
+      isScheduled = false;
+      notifyListeners(batchSize);
+      // Scheduled directly, the next batch could run in this task, before React renders this one.
+      queueMicrotask(scheduleBatch);
+    });
   }
 
   return (listener) => {
     const unsubscribe = subscribe(() => {
       pendingListeners.add(listener);
+      deadlineTimer ??= setTimeout(() => notifyListeners(Infinity), maxDelayMs);
       scheduleBatch();
     });
     return () => {

@@ -69,6 +69,27 @@ test('a swipe deletes a row and Undo restores it', async ({ page, preview, simul
   await expect(getTagRow(page, 'SpeedSP')).toContainText('Good');
 });
 
+test('a recycled row does not keep the swipe of another tag', async ({
+  page,
+  preview,
+  simulator,
+}) => {
+  const tags = Array.from({ length: 100 }, (_, index) =>
+    createLineTag(LineNodeIds.recipe, { id: `tag-${index}`, label: `Tag ${index}` }),
+  );
+  const workspace = createTableWorkspace(tags, { endpointUrl: simulator.endpointUrl });
+  await seedWorkspace(preview, workspace, { securityMode: 'development' });
+  await page.goto('/table/table-1');
+  await expect(getTagRow(page, 'Tag 0')).toContainText('Good');
+  await swipeTagRow(page, 'Tag 0');
+  await expect(page.getByRole('button', { name: 'Delete' })).toBeVisible();
+
+  await page.mouse.wheel(0, 3_000);
+
+  await expect(getTagRow(page, 'Tag 0')).toBeHidden();
+  await expect(page.getByRole('button', { name: 'Delete' })).toBeHidden();
+});
+
 test('the details of a structure show its fields', async ({ page, preview, simulator }) => {
   await openTable({ page, preview, simulator }, [LineNodeIds.activeRecipe]);
 

@@ -147,7 +147,8 @@ const SwipeableRow = memo(function SwipeableRow({
 export const TagRow = memo(function TagRow(props: TagRowProps): ReactElement {
   const tagId = props.tag.id;
   const swipeableRef = useRef<SwipeableMethods>(null);
-  const [swipedTagId, setIsSwiped] = useReducer(
+  // Unlike a callback that reads `tagId`, a dispatch function keeps its identity on recycling.
+  const [swipedTagId, dispatchSwipe] = useReducer(
     (_: string | null, isSwiped: boolean) => (isSwiped ? tagId : null),
     null,
   );
@@ -160,7 +161,11 @@ export const TagRow = memo(function TagRow(props: TagRowProps): ReactElement {
 
   return (
     <TagRowContext value={props}>
-      <SwipeableRow swipeableRef={swipeableRef} isSwiped={isSwiped} onChangeSwiped={setIsSwiped} />
+      <SwipeableRow
+        swipeableRef={swipeableRef}
+        isSwiped={isSwiped}
+        onChangeSwiped={dispatchSwipe}
+      />
     </TagRowContext>
   );
 });

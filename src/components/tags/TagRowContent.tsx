@@ -53,7 +53,7 @@ function MissingValueStatus({ linkState }: { linkState?: TagLink['state'] }): Re
 
 /** The only part of a row that subscribes to values, so that a poll does not re-render its gestures. */
 export function TagRowContent({ tag, source }: { tag: Tag; source: TableSource }): ReactElement {
-  const { reading, staleLabel } = useTagReading(source, tag.id);
+  const { reading, staleLabel } = useTagReading(source, tag.id, { isBatched: true });
   const details = reading?.link.state === 'resolved' ? reading.link.details : null;
   const dataValue = reading?.dataValue ?? null;
   const isWritable = reading ? details !== null && hasWriteAccess(details) : tag.writable;

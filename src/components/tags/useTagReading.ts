@@ -7,6 +7,8 @@ import type { TagPoller } from '@/services/tags/TagPoller';
 
 /** Rendering every row of a poll in one task would delay scrolling by several frames. */
 const ROWS_PER_TASK = 3;
+/** The longest that a live row may wait for its render while the thread is busy. */
+const MAX_ROW_DELAY_MS = 500;
 
 /** What the rows and sheets of one Monitor Table share. */
 export interface TableSource {
@@ -16,7 +18,10 @@ export interface TableSource {
 }
 
 export function createTableSource(poller: TagPoller, isCyclic: boolean): TableSource {
-  const subscribeInBatches = createBatchedSubscribe(poller.store.subscribe, ROWS_PER_TASK);
+  const subscribeInBatches = createBatchedSubscribe(poller.store.subscribe, {
+    batchSize: ROWS_PER_TASK,
+    maxDelayMs: MAX_ROW_DELAY_MS,
+  });
   return { poller, isCyclic, subscribeInBatches };
 }
 
@@ -28,12 +33,16 @@ interface TagDisplayState {
 
 /**
  * Re-renders only when the reading of `tagId` changes, or when the table stops or starts being live.
- * Only changes between two live polls are batched; every other change renders at once.
+ * With `isBatched`, a new reading of a live table may wait up to `MAX_ROW_DELAY_MS`.
  */
-export function useTagReading(source: TableSource, tagId: string): TagDisplayState {
+export function useTagReading(
+  source: TableSource,
+  tagId: string,
+  { isBatched = false }: { isBatched?: boolean } = {},
+): TagDisplayState {
   const { store } = source.poller;
   const isLive = useStore(store, (state) => state.isLive);
-  const subscribe = isLive ? source.subscribeInBatches : store.subscribe;
+  const subscribe = isBatched && isLive ? source.subscribeInBatches : store.subscribe;
   const reading = useSyncExternalStore(subscribe, () => store.getState().readings.get(tagId));
   if (isLive) return { reading, staleLabel: null };
   return { reading, staleLabel: source.isCyclic ? 'Stale' : 'Not live' };

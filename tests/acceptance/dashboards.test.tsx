@@ -1,5 +1,6 @@
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { router } from 'expo-router';
+import { AccessibilityInfo } from 'react-native';
 
 import { WidgetCard } from '@/components/dashboards/widgets/WidgetCard';
 import { WidgetValue } from '@/components/dashboards/widgets/WidgetValue';
@@ -128,6 +129,8 @@ describe('Pub/Sub widgets', () => {
 });
 
 describe('a widget far outside the viewport', () => {
+  afterEach(() => jest.mocked(AccessibilityInfo.isScreenReaderEnabled).mockResolvedValue(false));
+
   function moveFrame(y) {
     const nativeEvent = { layout: { y, height: 200 } };
     fireEvent(screen.getByTestId('widget-Pressure'), 'layout', { nativeEvent });
@@ -151,6 +154,14 @@ describe('a widget far outside the viewport', () => {
     await renderOffscreenWidget();
 
     expect(screen.queryByText(/2\.4/)).toBeNull();
+  });
+
+  it('shows the current value to a screen reader', async () => {
+    jest.mocked(AccessibilityInfo.isScreenReaderEnabled).mockResolvedValue(true);
+
+    await renderOffscreenWidget();
+
+    expect(screen.getByText(/2\.5/)).toBeVisible();
   });
 
   it('shows the current value when it enters the viewport', async () => {

@@ -10,8 +10,8 @@ import type { GridMetrics } from '@/models/dashboards/gridMetrics';
 import type { Frame, Widget } from '@/models/records/dashboard';
 
 import { AlarmLogSheet } from './AlarmLogSheet';
+import { DashboardScrollView } from './DashboardScrollView';
 import { AddFrameButton } from './editor/AddFrameButton';
-import { AutoScrollView } from './editor/AutoScrollView';
 import { EditorFooter } from './editor/EditorFooter';
 import { FrameEditor } from './editor/FrameEditor';
 import { FrameSheets, type FrameSheetTarget } from './editor/FrameSheets';
@@ -85,9 +85,9 @@ export function DashboardContent({
           {addWidgetButton ?? (!isEditing && <AddFrameButton dashboardId={dashboardId} />)}
         </EmptyState>
       ) : (
-        <AutoScrollView>
+        <DashboardScrollView>
           <FrameColumns frames={frames} renderFrame={renderFrame} />
-        </AutoScrollView>
+        </DashboardScrollView>
       )}
       {selectedWidget && (
         <WidgetToolbar

@@ -19,7 +19,7 @@ interface FrameColumnsProps {
   renderFrame(frame: Frame, metrics: GridMetrics): ReactElement;
 }
 
-/** One column of frames on a phone, and several on a tablet or a turned phone. */
+/** One column of frames on a phone, and several on a tablet or in landscape orientation. */
 export function FrameColumns({ frames, renderFrame }: FrameColumnsProps): ReactElement {
   const insets = useSafeAreaInsets();
   const availableWidth =

@@ -3,18 +3,33 @@ import { useWindowDimensions } from 'react-native';
 import { useAnimatedReaction } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import { useAutoScroll } from './editor/AutoScrollView';
+import { useIsScreenReaderEnabled } from '@/hooks/useIsScreenReaderEnabled';
+
+import { useDashboardScroll } from './DashboardScrollView';
 
 /** The range moves in steps of this many points, so that most scroll events render nothing. */
 const SCROLL_STEP = 64;
-/** The margin below is the height of the header, by which the window exceeds the viewport. */
-const TOP_MARGIN = 128;
+/** The distance that the content can scroll before the range has followed. */
+const MARGIN = 128;
+/** The least by which the window is taller than the viewport. */
+const HEADER_HEIGHT = 56;
 
-/** Returns the part of the scrolled content that is in or near the viewport. */
-export function useRenderRange(): { top: number; bottom: number } {
-  const { scrollOffset } = useAutoScroll();
-  const { height } = useWindowDimensions();
-  const [offset, setOffset] = useState(0);
+interface RenderRange {
+  top: number;
+  bottom: number;
+}
+
+const UNLIMITED_RANGE: RenderRange = { top: -Infinity, bottom: Infinity };
+
+/**
+ * Returns the part of the scrolled content that is in or near the viewport. It is unlimited until
+ * the scroll offset is known, and for a screen reader, which reads a widget before it scrolls there.
+ */
+export function useRenderRange(): RenderRange {
+  const { scrollOffset } = useDashboardScroll();
+  const viewportHeight = useWindowDimensions().height - HEADER_HEIGHT;
+  const isScreenReaderEnabled = useIsScreenReaderEnabled();
+  const [offset, setOffset] = useState<number | null>(null);
 
   useAnimatedReaction(
     () => Math.round(scrollOffset.get() / SCROLL_STEP) * SCROLL_STEP,
@@ -23,5 +38,6 @@ export function useRenderRange(): { top: number; bottom: number } {
     },
   );
 
-  return { top: offset - TOP_MARGIN, bottom: offset + height };
+  if (offset === null || isScreenReaderEnabled) return UNLIMITED_RANGE;
+  return { top: offset - MARGIN, bottom: offset + viewportHeight + MARGIN };
 }

@@ -11,7 +11,7 @@ import { usePlatform } from '@/hooks/useDependencies';
 import type { GridDrag } from '@/models/dashboards/frameLayout';
 import type { Bounds, GridMetrics } from '@/models/dashboards/gridMetrics';
 
-import { useAutoScroll } from './AutoScrollView';
+import { useDashboardScroll } from '../DashboardScrollView';
 
 type Position = Pick<Bounds, 'left' | 'top'>;
 
@@ -61,7 +61,7 @@ export function useWidgetDrag(
   { onDrag, onDragEnd }: WidgetDragListener,
 ): WidgetDrag {
   const { device } = usePlatform();
-  const { scrollOffset, pointerY, setIsDragging } = useAutoScroll();
+  const { scrollOffset, pointerY, setIsDragging } = useDashboardScroll();
   const pointerDrag = useSharedValue<PointerDrag | null>(null);
 
   const dragPosition = useDerivedValue(() => {

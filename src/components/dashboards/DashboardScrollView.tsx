@@ -13,25 +13,25 @@ const EDGE_HEIGHT = 48;
 /** Points per millisecond, with the pointer at the very edge. */
 const EDGE_SPEED = 0.6;
 
-interface AutoScroll {
+interface DashboardScroll {
   scrollOffset: SharedValue<number>;
   /** In window coordinates. */
   pointerY: SharedValue<number>;
   setIsDragging(isDragging: boolean): void;
 }
 
-const AutoScrollContext = createContext<AutoScroll | null>(null);
+const DashboardScrollContext = createContext<DashboardScroll | null>(null);
 
-export function useAutoScroll(): AutoScroll {
-  const autoScroll = use(AutoScrollContext);
-  if (!autoScroll) {
-    throw new Error('useAutoScroll requires an AutoScrollView ancestor');
+export function useDashboardScroll(): DashboardScroll {
+  const dashboardScroll = use(DashboardScrollContext);
+  if (!dashboardScroll) {
+    throw new Error('useDashboardScroll requires an DashboardScrollView ancestor');
   }
-  return autoScroll;
+  return dashboardScroll;
 }
 
-/** A scroll view that scrolls by itself while a drag is near its top or bottom edge. */
-export function AutoScrollView({ children }: PropsWithChildren): ReactElement {
+/** Provides its scroll offset to the frames, and scrolls while a drag is near its top or bottom. */
+export function DashboardScrollView({ children }: PropsWithChildren): ReactElement {
   const scrollViewRef = useAnimatedRef<Animated.ScrollView>();
   const scrollOffset = useSharedValue(0);
   const pointerY = useSharedValue(0);
@@ -46,13 +46,13 @@ export function AutoScrollView({ children }: PropsWithChildren): ReactElement {
     if (distance !== 0) scrollTo(scrollViewRef, 0, scrollOffset.get() + distance, false);
   }, false);
 
-  const autoScroll = useMemo(
+  const dashboardScroll = useMemo(
     () => ({ scrollOffset, pointerY, setIsDragging: setActive }),
     [scrollOffset, pointerY, setActive],
   );
   return (
     <Animated.ScrollView ref={scrollViewRef} onScroll={handleScroll}>
-      <AutoScrollContext value={autoScroll}>{children}</AutoScrollContext>
+      <DashboardScrollContext value={dashboardScroll}>{children}</DashboardScrollContext>
     </Animated.ScrollView>
   );
 }

@@ -36,7 +36,9 @@ export class StringBatch {
     const strings = utf8Decoder.decode(this.message.subarray(0, this.byteCount)).split(TERMINATOR);
     strings.pop();
     if (strings.length !== this.stringCount) {
-      throw new DecodingError(`one of stringCount ${this.stringCount} Strings has U+001F U+001E`);
+      throw new DecodingError(
+        `decoded ${strings.length} Strings for stringCount ${this.stringCount}: one contains U+001F U+001E`,
+      );
     }
     return strings;
   }

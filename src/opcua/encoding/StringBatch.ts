@@ -17,18 +17,20 @@ export class StringBatch {
 
   constructor(private readonly message: Uint8Array) {}
 
-  /** `offset` must increase from call to call. Overwrites bytes before `offset + byteCount`. */
+  /** Add the Strings in the order of `message`. Overwrites bytes before `offset + byteCount`. */
   addString(offset: number, byteCount: number): void {
-    this.message.copyWithin(this.byteCount, offset, offset + byteCount);
-    this.byteCount += byteCount;
-    this.addEmptyString();
+    const { message } = this;
+    const terminatorOffset = this.byteCount + byteCount;
+    message.copyWithin(this.byteCount, offset, offset + byteCount);
+    message[terminatorOffset] = UNIT_SEPARATOR;
+    message[terminatorOffset + 1] = RECORD_SEPARATOR;
+    this.byteCount = terminatorOffset + 2;
+    this.stringCount++;
   }
 
   /** The caller must have read at least two bytes since the previous String. */
   addEmptyString(): void {
-    this.message[this.byteCount++] = UNIT_SEPARATOR;
-    this.message[this.byteCount++] = RECORD_SEPARATOR;
-    this.stringCount++;
+    this.addString(0, 0);
   }
 
   /** Returns the Strings in order. Throws a `DecodingError` if one contains the terminator. */

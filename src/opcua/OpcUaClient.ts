@@ -25,7 +25,10 @@ export interface OpcUaServices {
   /** Follows continuation points, so each outcome holds all references of its node. */
   browse(items: readonly BrowseItem[]): Promise<BrowseOutcome[]>;
   translateBrowsePaths(items: readonly BrowsePathItem[]): Promise<BrowsePathOutcome[]>;
-  /** Accepts any number of items and batches them by the server's operation limits. */
+  /**
+   * Accepts any number of items and batches them by the server's operation limits. Requests no
+   * server timestamps.
+   */
   read(items: readonly ReadItem[]): Promise<DataValue[]>;
   write(item: WriteItem): Promise<StatusCode>;
   call(methodCall: MethodCall): Promise<MethodOutcome>;

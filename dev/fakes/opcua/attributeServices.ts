@@ -43,7 +43,7 @@ export function createDataValue(
   { builtInType, value }: Variant = NULL_VARIANT,
   timeMs: number | null = null,
 ): DataValue {
-  return { builtInType, value, statusCode, sourceTimestampMs: timeMs, serverTimestampMs: timeMs };
+  return { builtInType, value, statusCode, sourceTimestampMs: timeMs, serverTimestampMs: null };
 }
 
 function getAccessLevel(tag: TagDefinition, isWritable = false): number {

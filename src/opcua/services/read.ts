@@ -36,7 +36,7 @@ function createCachingReadService(): ServiceCodec<
     ...ReadService,
     encodeRequest(writer, { nodesToRead }) {
       writer.writeDouble(0); // maxAge
-      writer.writeInt32(TimestampsToReturn.Both);
+      writer.writeInt32(TimestampsToReturn.Source);
       writer.writeArray(nodesToRead, encodeItem);
     },
   };

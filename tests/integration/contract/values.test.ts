@@ -36,6 +36,12 @@ describeContract({}, (context) => {
       });
     });
 
+    it('returns no server timestamp', async () => {
+      const dataValue = await readValue(context.client, LineNodeIds.tankLevel);
+
+      expect(dataValue.serverTimestampMs).toBeNull();
+    });
+
     it.each([
       [LineNodeIds.linePressure, 'UncertainLastUsableValue', Math.fround(2.31)],
       [LineNodeIds.flowRate, 'BadSensorFailure', null],

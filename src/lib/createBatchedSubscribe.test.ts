@@ -104,11 +104,15 @@ it('does not postpone the deadline for a later change', () => {
   expect(notifiedNames).toEqual(['a', 'b', 'c']);
 });
 
-it('cancels the deadline when the last batch has run', async () => {
-  const { changeStore } = subscribeListeners();
-
+it('gives each listener its own deadline when the queue never empties', async () => {
+  const { notifiedNames, changeStore } = subscribeListeners();
   changeStore();
-  await waitForTasks(2);
+  await waitForTasks(1);
+  jest.advanceTimersByTime(100);
+  changeStore();
 
-  expect(jest.getTimerCount()).toBe(0);
+  jest.advanceTimersByTime(MAX_DELAY_MS - 100);
+  expect(notifiedNames).toEqual(['a', 'b', 'c']);
+  jest.advanceTimersByTime(100);
+  expect(notifiedNames).toEqual(['a', 'b', 'c', 'a', 'b']);
 });

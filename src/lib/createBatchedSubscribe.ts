@@ -8,7 +8,7 @@ export type Subscribe = (listener: () => void) => () => void;
 
 interface BatchOptions {
   batchSize: number;
-  /** After this time without an empty queue, all pending listeners are notified in one task. */
+  /** A listener that has been pending this long is notified by a timer, whatever `batchSize` is. */
   maxDelayMs: number;
 }
 
@@ -23,26 +23,34 @@ export function createBatchedSubscribe(
   subscribe: Subscribe,
   { batchSize, maxDelayMs }: BatchOptions,
 ): Subscribe {
-  const pendingListeners = new Set<() => void>();
+  /** The deadline of each pending listener on the `performance.now()` clock, earliest first. */
+  const deadlinesMs = new Map<() => void, number>();
   let isScheduled = false;
   let deadlineTimer: ReturnType<typeof setTimeout> | undefined;
 
-  function notifyListeners(listenerCount: number): void {
-    for (const listener of [...pendingListeners].slice(0, listenerCount)) {
-      pendingListeners.delete(listener);
-      listener();
-    }
-    if (pendingListeners.size > 0) return;
-    clearTimeout(deadlineTimer);
+  function notifyListener(listener: () => void): void {
+    deadlinesMs.delete(listener);
+    listener();
+  }
+
+  function notifyOverdueListeners(): void {
     deadlineTimer = undefined;
+    for (const [listener, deadlineMs] of deadlinesMs) {
+      const remainingMs = deadlineMs - performance.now();
+      if (remainingMs > 0) {
+        deadlineTimer = setTimeout(notifyOverdueListeners, remainingMs);
+        return;
+      }
+      notifyListener(listener);
+    }
   }
 
   function scheduleBatch(): void {
-    if (isScheduled || pendingListeners.size === 0) return;
+    if (isScheduled || deadlinesMs.size === 0) return;
     isScheduled = true;
     scheduleCallback(LowPriority, () => {
       isScheduled = false;
-      notifyListeners(batchSize);
+      [...deadlinesMs.keys()].slice(0, batchSize).forEach(notifyListener);
       // Scheduled directly, the next batch could run in this task, before React renders this one.
       queueMicrotask(scheduleBatch);
     });
@@ -50,13 +58,13 @@ export function createBatchedSubscribe(
 
   return (listener) => {
     const unsubscribe = subscribe(() => {
-      pendingListeners.add(listener);
-      deadlineTimer ??= setTimeout(() => notifyListeners(Infinity), maxDelayMs);
+      if (!deadlinesMs.has(listener)) deadlinesMs.set(listener, performance.now() + maxDelayMs);
+      deadlineTimer ??= setTimeout(notifyOverdueListeners, maxDelayMs);
       scheduleBatch();
     });
     return () => {
       unsubscribe();
-      pendingListeners.delete(listener);
+      deadlinesMs.delete(listener);
     };
   };
 }

@@ -112,7 +112,10 @@ export interface HistoryQuery {
 export interface HistoryOutcome {
   /** The node's result. A Bad code may accompany the values of earlier pages. */
   statusCode: StatusCode;
-  /** Oldest first, without bounding values. Only one without a source timestamp has the server's. */
+  /**
+   * Oldest first, without bounding values. `serverTimestampMs` is set only when
+   * `sourceTimestampMs` is `null`.
+   */
   values: DataValue[];
   /** `stalled`: the server kept returning empty pages with a continuation point. */
   completion: 'complete' | 'limitReached' | 'stalled' | 'cancelled';

@@ -25,7 +25,7 @@ const DashboardScrollContext = createContext<DashboardScroll | null>(null);
 export function useDashboardScroll(): DashboardScroll {
   const dashboardScroll = use(DashboardScrollContext);
   if (!dashboardScroll) {
-    throw new Error('useDashboardScroll requires an DashboardScrollView ancestor');
+    throw new Error('useDashboardScroll requires a DashboardScrollView ancestor');
   }
   return dashboardScroll;
 }

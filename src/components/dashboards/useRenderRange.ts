@@ -11,7 +11,7 @@ import { useDashboardScroll } from './DashboardScrollView';
 const SCROLL_STEP = 64;
 /** The distance that the content can scroll before the range has followed. */
 const MARGIN = 128;
-/** The least by which the window is taller than the viewport. */
+/** The minimum difference between the heights of the window and the viewport. */
 const HEADER_HEIGHT = 56;
 
 interface RenderRange {

@@ -7,7 +7,7 @@ import type { TagPoller } from '@/services/tags/TagPoller';
 
 /** Rendering every row of a poll in one task would delay scrolling by several frames. */
 const ROWS_PER_TASK = 3;
-/** The longest that a live row may wait for its render while the thread is busy. */
+/** The maximum delay of a live row's render while the thread is busy. */
 const MAX_ROW_DELAY_MS = 500;
 
 /** What the rows and sheets of one Monitor Table share. */

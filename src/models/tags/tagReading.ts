@@ -45,7 +45,7 @@ function getTrendSample(link: ResolvedTagLink, dataValue: DataValue): number {
   return getNumericValue(dataValue) ?? NaN;
 }
 
-/** Ignores the server timestamp, which a server may send unrequested and which changes on every read. */
+/** Ignores the server timestamp, which is not displayed and may change on every read. */
 function isSameDataValue(left: DataValue, right: DataValue): boolean {
   return (
     left.sourceTimestampMs === right.sourceTimestampMs &&

@@ -1,8 +1,7 @@
-import { scaleLinear } from 'd3-scale';
-import { line } from 'd3-shape';
 import { memo, type ReactElement } from 'react';
 import Svg, { Line, Path } from 'react-native-svg';
 
+import { clamp } from '@/lib/clamp';
 import { type ThemeColor, useThemeColors } from '@/styles/themeColors';
 
 const STROKE_WIDTH = 1.5;
@@ -20,6 +19,34 @@ interface SparklineProps {
   marks?: readonly number[];
 }
 
+/** Returns the position of `value` between `low` and `high`, from 0 to 1. */
+function getAxisFraction(value: number, low: number, high: number): number {
+  // Halving keeps `high - low` finite. Android throws on a path that contains NaN.
+  const halfRange = high / 2 - low / 2;
+  return halfRange === 0 ? 0.5 : clamp((value / 2 - low / 2) / halfRange, 0, 1);
+}
+
+/** Returns the coordinate at `fraction` of `length`, inset by the stroke and rounded to 0.1. */
+function getCoordinate(fraction: number, length: number): number {
+  return Math.round(10 * (STROKE_WIDTH + fraction * (length - 2 * STROKE_WIDTH))) / 10;
+}
+
+/** Runs for each row in each poll. With d3's scales and `line`, it takes twice the CPU time. */
+function createPath(
+  samples: readonly number[],
+  scaleX: (index: number) => number,
+  scaleY: (value: number) => number,
+): string {
+  const commands = samples.map((sample, index) => {
+    if (!Number.isFinite(sample)) return '';
+    const point = `${scaleX(index)},${scaleY(sample)}`;
+    if (Number.isFinite(samples[index - 1])) return `L${point}`;
+    // A closed subpath of one point is drawn as a dot.
+    return Number.isFinite(samples[index + 1]) ? `M${point}` : `M${point}Z`;
+  });
+  return commands.join('');
+}
+
 /** A decorative line without axes. The value beside it carries the accessibility label. */
 export const Sparkline = memo(function Sparkline({
   values,
@@ -35,15 +62,9 @@ export const Sparkline = memo(function Sparkline({
   const finiteSamples = samples.filter(Number.isFinite);
   const low = min ?? Math.min(...finiteSamples);
   const high = max ?? Math.max(...finiteSamples);
-  const scaleX = scaleLinear([0, samples.length - 1], [STROKE_WIDTH, width - STROKE_WIDTH]);
-  // Halving keeps `high - low` finite. Android throws on a path that contains NaN.
-  const scaleHalf = scaleLinear([low / 2, high / 2], [height - STROKE_WIDTH, STROKE_WIDTH]).clamp(
-    true,
-  );
-  const scaleY = (value: number): number => scaleHalf(value / 2);
-  const createPath = line<number>((_, index) => scaleX(index), scaleY)
-    .defined(Number.isFinite)
-    .digits(1);
+  const scaleX = (index: number): number => getCoordinate(index / (samples.length - 1), width);
+  const scaleY = (value: number): number =>
+    getCoordinate(1 - getAxisFraction(value, low, high), height);
 
   return (
     <Svg aria-hidden width={width} height={height}>
@@ -60,7 +81,7 @@ export const Sparkline = memo(function Sparkline({
           />
         ))}
       <Path
-        d={createPath(samples) ?? ''}
+        d={createPath(samples, scaleX, scaleY)}
         fill="none"
         stroke={colors[color]}
         strokeWidth={STROKE_WIDTH}

@@ -1,12 +1,12 @@
-import { useSyncExternalStore } from 'react';
+import { useCallback, useSyncExternalStore } from 'react';
 import { useStore } from 'zustand';
 
-import { createBatchedSubscribe, type Subscribe } from '@/lib/createBatchedSubscribe';
+import { NotificationQueue } from '@/lib/NotificationQueue';
 import type { TagReading } from '@/models/tags/tagReading';
 import type { TagPoller } from '@/services/tags/TagPoller';
 
 /** Rendering every row of a poll in one task would delay scrolling by several frames. */
-const ROWS_PER_TASK = 3;
+const ROWS_PER_TASK = 4;
 /** The maximum delay of a live row's render while the thread is busy. */
 const MAX_ROW_DELAY_MS = 500;
 
@@ -14,15 +14,30 @@ const MAX_ROW_DELAY_MS = 500;
 export interface TableSource {
   poller: TagPoller;
   isCyclic: boolean;
-  subscribeInBatches: Subscribe;
+  /** The rows whose readings have changed since their last render. */
+  rowQueue: NotificationQueue;
 }
 
 export function createTableSource(poller: TagPoller, isCyclic: boolean): TableSource {
-  const subscribeInBatches = createBatchedSubscribe(poller.store.subscribe, {
+  const rowQueue = new NotificationQueue({
     batchSize: ROWS_PER_TASK,
     maxDelayMs: MAX_ROW_DELAY_MS,
   });
-  return { poller, isCyclic, subscribeInBatches };
+  return { poller, isCyclic, rowQueue };
+}
+
+function subscribeInBatches(
+  { poller, rowQueue }: TableSource,
+  tagId: string,
+  listener: () => void,
+): () => void {
+  const unsubscribe = poller.store.subscribe((state, previous) => {
+    if (state.readings.get(tagId) !== previous.readings.get(tagId)) rowQueue.addListener(listener);
+  });
+  return () => {
+    unsubscribe();
+    rowQueue.removeListener(listener);
+  };
 }
 
 interface TagDisplayState {
@@ -42,7 +57,11 @@ export function useTagReading(
 ): TagDisplayState {
   const { store } = source.poller;
   const isLive = useStore(store, (state) => state.isLive);
-  const subscribe = isBatched && isLive ? source.subscribeInBatches : store.subscribe;
+  const subscribe = useCallback(
+    (listener: () => void) =>
+      isBatched && isLive ? subscribeInBatches(source, tagId, listener) : store.subscribe(listener),
+    [isBatched, isLive, source, store, tagId],
+  );
   const reading = useSyncExternalStore(subscribe, () => store.getState().readings.get(tagId));
   if (isLive) return { reading, staleLabel: null };
   return { reading, staleLabel: source.isCyclic ? 'Stale' : 'Not live' };

@@ -2,25 +2,18 @@ import {
   unstable_scheduleCallback as scheduleCallback,
   unstable_NormalPriority as NormalPriority,
 } from 'scheduler';
-import { createStore } from 'zustand/vanilla';
 
-import { createBatchedSubscribe } from './createBatchedSubscribe';
+import { NotificationQueue } from './NotificationQueue';
 
 const MAX_DELAY_MS = 500;
 
-/** Subscribes the listeners `a`, `b` and `c` with a batch size of 2. */
-function subscribeListeners() {
-  const store = createStore(() => 0);
-  const subscribe = createBatchedSubscribe(store.subscribe, {
-    batchSize: 2,
-    maxDelayMs: MAX_DELAY_MS,
-  });
+/** Creates a queue with a batch size of 2, and the listeners `a`, `b` and `c`. */
+function createQueue() {
+  const queue = new NotificationQueue({ batchSize: 2, maxDelayMs: MAX_DELAY_MS });
   const notifiedNames = [];
-  const [unsubscribeFirst] = ['a', 'b', 'c'].map((name) =>
-    subscribe(() => notifiedNames.push(name)),
-  );
-  const changeStore = () => store.setState((count) => count + 1);
-  return { notifiedNames, changeStore, unsubscribeFirst };
+  const listeners = ['a', 'b', 'c'].map((name) => () => notifiedNames.push(name));
+  const addListeners = () => listeners.forEach((listener) => queue.addListener(listener));
+  return { queue, listeners, notifiedNames, addListeners };
 }
 
 /** In Node, the scheduler starts each task with `setImmediate`. */
@@ -35,49 +28,49 @@ afterEach(async () => {
 });
 
 it('notifies one batch in each task', async () => {
-  const { notifiedNames, changeStore } = subscribeListeners();
+  const { notifiedNames, addListeners } = createQueue();
 
-  changeStore();
+  addListeners();
   await waitForTasks(1);
 
   expect(notifiedNames).toEqual(['a', 'b']);
 });
 
-it('notifies each listener once for changes that precede its batch', async () => {
-  const { notifiedNames, changeStore } = subscribeListeners();
+it('notifies a listener once when it is added twice before its batch', async () => {
+  const { notifiedNames, addListeners } = createQueue();
 
-  changeStore();
-  changeStore();
+  addListeners();
+  addListeners();
   await waitForTasks(5);
 
   expect(notifiedNames).toEqual(['a', 'b', 'c']);
 });
 
 it('notifies the listener that has been pending longest first', async () => {
-  const { notifiedNames, changeStore } = subscribeListeners();
-  changeStore();
+  const { notifiedNames, addListeners } = createQueue();
+  addListeners();
   await waitForTasks(1);
 
-  changeStore();
+  addListeners();
   await waitForTasks(5);
 
   expect(notifiedNames).toEqual(['a', 'b', 'c', 'a', 'b']);
 });
 
-it('does not notify a listener that unsubscribes while it is pending', async () => {
-  const { notifiedNames, changeStore, unsubscribeFirst } = subscribeListeners();
+it('does not notify a listener that is removed while it is pending', async () => {
+  const { queue, listeners, notifiedNames, addListeners } = createQueue();
 
-  changeStore();
-  unsubscribeFirst();
+  addListeners();
+  queue.removeListener(listeners[0]);
   await waitForTasks(5);
 
   expect(notifiedNames).toEqual(['b', 'c']);
 });
 
 it('notifies after the render that a later scroll event has scheduled', async () => {
-  const { notifiedNames, changeStore } = subscribeListeners();
+  const { notifiedNames, addListeners } = createQueue();
 
-  changeStore();
+  addListeners();
   scheduleCallback(NormalPriority, () => void notifiedNames.push('render'));
   await waitForTasks(5);
 
@@ -85,31 +78,31 @@ it('notifies after the render that a later scroll event has scheduled', async ()
 });
 
 it('notifies all listeners after maxDelayMs when no batch has run', () => {
-  const { notifiedNames, changeStore } = subscribeListeners();
+  const { notifiedNames, addListeners } = createQueue();
 
-  changeStore();
+  addListeners();
   jest.advanceTimersByTime(MAX_DELAY_MS);
 
   expect(notifiedNames).toEqual(['a', 'b', 'c']);
 });
 
-it('does not postpone the deadline for a later change', () => {
-  const { notifiedNames, changeStore } = subscribeListeners();
-  changeStore();
+it('does not postpone the deadline of a listener that is added again', () => {
+  const { notifiedNames, addListeners } = createQueue();
+  addListeners();
   jest.advanceTimersByTime(MAX_DELAY_MS - 1);
 
-  changeStore();
+  addListeners();
   jest.advanceTimersByTime(1);
 
   expect(notifiedNames).toEqual(['a', 'b', 'c']);
 });
 
 it('gives each listener its own deadline when the queue never empties', async () => {
-  const { notifiedNames, changeStore } = subscribeListeners();
-  changeStore();
+  const { notifiedNames, addListeners } = createQueue();
+  addListeners();
   await waitForTasks(1);
   jest.advanceTimersByTime(100);
-  changeStore();
+  addListeners();
 
   jest.advanceTimersByTime(MAX_DELAY_MS - 100);
   expect(notifiedNames).toEqual(['a', 'b', 'c']);

@@ -6,6 +6,7 @@ import { getFillFractions, getScale, type Scale } from '@/models/dashboards/widg
 import type { Thresholds } from '@/models/records/common';
 import type { Widget } from '@/models/records/dashboard';
 import { getPlottedValue } from '@/models/values/numericTypes';
+import { listTrendSamples } from '@/models/values/trend';
 import {
   getWidgetStatus,
   type NodeWidgetStore,
@@ -72,7 +73,7 @@ export function useWidgetTrend(boundWidget: BoundWidget): readonly number[] {
   const widget = useOnscreenWidget(boundWidget);
   const fieldTrend = useFieldTrend(getFieldId(widget));
   const nodeTrend = useStore(useNodeWidgetStore(), (state) => state.trends.get(widget.id));
-  return (widget.binding?.kind === 'node' && nodeTrend) || fieldTrend;
+  return widget.binding?.kind === 'node' && nodeTrend ? listTrendSamples(nodeTrend) : fieldTrend;
 }
 
 /** Returns `null` when the field or server of `binding` has been deleted. */

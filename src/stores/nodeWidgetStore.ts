@@ -1,5 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
+import type { Trend } from '@/models/values/trend';
 import type { BuiltInTypeId, DataValue, StatusCode } from '@/opcua/builtInTypes';
 
 import { type AlarmLogEntry, type LiveField, WAITING_FIELD } from './pubSubStore';
@@ -60,7 +61,7 @@ export interface NodeWidgetState {
   /** By widget id. */
   readings: ReadonlyMap<string, WidgetReading>;
   /** Recent values by widget id, oldest first. NaN marks a gap. */
-  trends: ReadonlyMap<string, readonly number[]>;
+  trends: ReadonlyMap<string, Trend>;
   /** Newest first. */
   alarmLog: readonly NodeLogEntry[];
 }

@@ -2,6 +2,7 @@ import { storeNodes } from '@/models/storedNodes';
 import { describeWriteOutcome } from '@/models/tags/describeWriteOutcome';
 import { evaluateWriteInput } from '@/models/tags/writeInput';
 import { getWriteTarget } from '@/models/tags/writeTarget';
+import { EMPTY_TREND } from '@/models/values/trend';
 import { locateNode } from '@/services/nodes/locateNodes';
 import { readValue } from '@/services/nodes/readAttributes';
 import { linkTags } from '@/services/tags/linkTags';
@@ -40,7 +41,7 @@ async function storeTag(nodeId) {
 async function writeText(tag, valueText, indexText = '') {
   const [link] = await linkTags(session, tag.namespaceUris, [tag.storedNode]);
   const dataValue = await readValue(session.client, link.nodeId);
-  const target = getWriteTarget({ link, dataValue, trend: [] }, session);
+  const target = getWriteTarget({ link, dataValue, trend: EMPTY_TREND }, session);
   const input = { valueText, indexText, isEdited: true };
   const request = { ...tag, link, ...evaluateWriteInput(input, target, dataValue, ',').change };
   return describeWriteOutcome(request, await writeTag(request));

@@ -46,7 +46,6 @@ export function CurrentValueRow({
       <TagValueCell
         text={formatMeasurement(dataValue, details.dataType.enumValues)}
         caption={details.unit ?? ''}
-        trend={[]}
         isLive={staleLabel === null}
       />
       <Icon icon={ChevronRight} size={18} />

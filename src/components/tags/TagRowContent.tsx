@@ -77,7 +77,7 @@ export function TagRowContent({ tag, source }: { tag: Tag; source: TableSource }
       <TagValueCell
         text={formatMeasurement(dataValue, details?.dataType.enumValues)}
         caption={captionParts.filter(Boolean).join(' · ')}
-        trend={reading?.trend ?? []}
+        trend={reading?.trend}
         isLive={staleLabel === null}
       />
     </>

@@ -1,10 +1,11 @@
-import { memo, type PropsWithChildren, type ReactElement } from 'react';
+import { memo, type PropsWithChildren, type ReactElement, useMemo } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { tv } from 'tailwind-variants';
 
 import { Sparkline } from '@/components/ui/Sparkline';
 import { Text } from '@/components/ui/Text';
 import { NO_VALUE_TEXT } from '@/models/values/formatValue';
+import { EMPTY_TREND, listTrendSamples, type Trend } from '@/models/values/trend';
 
 const MAX_LARGE_TEXT_LENGTH = 10;
 /** With a longer value or a narrower window, the trend moves below the value. */
@@ -37,18 +38,24 @@ interface TagValueCellProps {
   text: string;
   /** The unit, and the reason when the value is not live. */
   caption: string;
-  trend: readonly number[];
+  trend?: Trend;
   isLive: boolean;
 }
 
 /** The trailing part of a tag row. Long text gets a smaller font, so that no digit is cut off. */
-export function TagValueCell({ text, caption, trend, isLive }: TagValueCellProps): ReactElement {
+export function TagValueCell({
+  text,
+  caption,
+  trend = EMPTY_TREND,
+  isLive,
+}: TagValueCellProps): ReactElement {
   const { width } = useWindowDimensions();
+  const samples = useMemo(() => listTrendSamples(trend), [trend]);
   const isTrendInline =
     text.length <= MAX_INLINE_TREND_TEXT_LENGTH && width >= MIN_INLINE_TREND_WINDOW_WIDTH;
-  const sparkline = trend.length > 1 && (
+  const sparkline = samples.length > 1 && (
     <Sparkline
-      values={trend}
+      values={samples}
       width={Math.round(width * TREND_WIDTH_RATIO)}
       height={isTrendInline ? 24 : 14}
       color={isLive ? 'chart-series' : 'stale'}

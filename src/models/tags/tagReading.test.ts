@@ -1,12 +1,8 @@
+import { EMPTY_TREND, listTrendSamples } from '@/models/values/trend';
 import { BuiltInType } from '@/opcua/builtInTypes';
 import { StatusCodes } from '@/opcua/generated/StatusCodes';
 
-import {
-  appendTrendSample,
-  applyDataValue,
-  applyTagLink,
-  MAX_TREND_SAMPLE_COUNT,
-} from './tagReading';
+import { applyDataValue, applyTagLink } from './tagReading';
 
 const LINK = { state: 'resolved', nodeId: 'i=1', details: { dataType: { enumValues: null } } };
 
@@ -41,32 +37,19 @@ it.each([{ value: 6 }, { sourceTimestampMs: 2_000 }, { statusCode: StatusCodes.U
 it('drops the value of a tag that no longer resolves', () => {
   expect(applyTagLink(createReading(1, 2), { state: 'missing' })).toMatchObject({
     dataValue: null,
-    trend: [],
+    trend: EMPTY_TREND,
   });
-});
-
-it('keeps only the latest samples of a trend', () => {
-  const samples = Array.from({ length: 1_000 }, (_, index) => index);
-
-  expect(createReading(...samples).trend).toEqual(samples.slice(-MAX_TREND_SAMPLE_COUNT));
-});
-
-it('reduces a trend to one sample once its last change has scrolled out', () => {
-  expect(createReading(1, ...Array(MAX_TREND_SAMPLE_COUNT).fill(2)).trend).toEqual([2]);
 });
 
 it('leaves a gap in the trend for a Bad status', () => {
   const dataValue = createDataValue(0, { statusCode: StatusCodes.BadSensorFailure });
+  const reading = applyDataValue(createReading(1, 2), dataValue, 'append');
 
-  expect(applyDataValue(createReading(1, 2), dataValue, 'append').trend).toEqual([1, 2, NaN]);
+  expect(listTrendSamples(reading.trend)).toEqual([1, 2, NaN]);
 });
 
 it('leaves a gap in the trend for an interruption', () => {
   const reading = applyDataValue(createReading(1, 2), createDataValue(3), 'resume');
 
-  expect(reading.trend).toEqual([1, 2, NaN, 3]);
-});
-
-it('starts no trend with a gap', () => {
-  expect(appendTrendSample([], Infinity)).toEqual([]);
+  expect(listTrendSamples(reading.trend)).toEqual([1, 2, NaN, 3]);
 });

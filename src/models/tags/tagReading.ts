@@ -3,10 +3,9 @@ import type { ResolvedNode, UnresolvedNode } from '@/models/nodes/NodeResolution
 import type { VariableDetails } from '@/models/nodes/variableDetails';
 import { areValuesEqual } from '@/models/values/areValuesEqual';
 import { getNumericValue } from '@/models/values/numericTypes';
+import { appendTrendGap, appendTrendSample, EMPTY_TREND, type Trend } from '@/models/values/trend';
 import type { DataValue } from '@/opcua/builtInTypes';
 import { isBadStatus } from '@/opcua/statusCodes';
-
-export const MAX_TREND_SAMPLE_COUNT = 60;
 
 export interface ResolvedTagLink extends ResolvedNode {
   /** The session in which `nodeId` and `details` are valid. */
@@ -21,23 +20,7 @@ export interface TagReading {
   link: TagLink;
   /** `null` before the first read, and whenever `link` is not resolved. */
   dataValue: DataValue | null;
-  /**
-   * One sample for each of the latest polls, oldest first. NaN is a gap. A constant value has one
-   * sample, so that its reading does not change.
-   */
-  trend: readonly number[];
-}
-
-const EMPTY_TREND: readonly number[] = [];
-
-/** Returns `trend` itself when `sample` does not change it. */
-export function appendTrendSample(trend: readonly number[], sample: number): readonly number[] {
-  const isGap = !Number.isFinite(sample);
-  if (isGap ? trend.length === 0 : trend.length === 1 && trend[0] === sample) return trend;
-  const samples = trend.concat([isGap ? NaN : sample]);
-  if (samples.length > MAX_TREND_SAMPLE_COUNT) samples.shift();
-  if (isGap) return samples.every(Number.isNaN) ? EMPTY_TREND : samples;
-  return samples.every((other) => other === sample) ? [sample] : samples;
+  trend: Trend;
 }
 
 function getTrendSample(link: ResolvedTagLink, dataValue: DataValue): number {
@@ -68,14 +51,9 @@ export function applyTagLink(previous: TagReading | undefined, link: TagLink): T
  */
 export type TrendUpdate = 'append' | 'resume' | 'clear';
 
-function updateTrend(
-  trend: readonly number[],
-  sample: number,
-  update: TrendUpdate,
-): readonly number[] {
+function updateTrend(trend: Trend, sample: number, update: TrendUpdate): Trend {
   if (update === 'clear') return EMPTY_TREND;
-  const needsGap = update === 'resume' && trend.length > 1;
-  return appendTrendSample(needsGap ? appendTrendSample(trend, NaN) : trend, sample);
+  return appendTrendSample(update === 'resume' ? appendTrendGap(trend) : trend, sample);
 }
 
 /** Returns `previous` itself when nothing that is displayed has changed. */

@@ -1,3 +1,4 @@
+import { listTrendSamples } from '@/models/values/trend';
 import { StatusCodes } from '@/opcua/generated/StatusCodes';
 import { RELINK_INTERVAL_MS } from '@/services/tags/TagPoller';
 
@@ -69,7 +70,7 @@ describe('a variable', () => {
     const { store } = await monitorLevel();
     for (const level of [51, 52]) await pollLevel(level);
 
-    expect(store.getState().trends.get('widget-1')).toEqual([50, 51, 52]);
+    expect(listTrendSamples(store.getState().trends.get('widget-1'))).toEqual([50, 51, 52]);
   });
 
   it('is stale as soon as the session is lost', async () => {

@@ -2,9 +2,9 @@ import { shallow } from 'zustand/vanilla/shallow';
 
 import { evaluateAlarm, getAlarmValue } from '@/models/dashboards/widgetValue';
 import type { NodeWidget } from '@/models/records/dashboard';
-import { appendTrendSample } from '@/models/tags/tagReading';
 import { areValuesEqual } from '@/models/values/areValuesEqual';
 import { getPlottedValue } from '@/models/values/numericTypes';
+import { appendTrendSample, EMPTY_TREND } from '@/models/values/trend';
 import {
   MISSING_READING,
   type NodeSample,
@@ -72,7 +72,7 @@ export function extendTrends(
   for (const { id } of widgets) {
     const reading = state.readings.get(id);
     const value = reading?.isStale ? NaN : getPlottedValue(reading?.dataValue);
-    trends.set(id, appendTrendSample(trends.get(id) ?? [], value));
+    trends.set(id, appendTrendSample(trends.get(id) ?? EMPTY_TREND, value));
   }
   return { ...state, trends };
 }

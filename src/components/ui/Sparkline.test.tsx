@@ -25,7 +25,7 @@ it('interrupts the line at a gap', () => {
 });
 
 it('draws a sample between two gaps as a dot', () => {
-  expect(renderPath([NaN, 1, NaN])).toBe('M25,10Z');
+  expect(renderPath([NaN, 1, NaN])).toBe('M25,10h0');
 });
 
 it('clamps samples to min and max', () => {

@@ -41,8 +41,8 @@ function createPath(
     if (!Number.isFinite(sample)) return '';
     const point = `${scaleX(index)},${scaleY(sample)}`;
     if (Number.isFinite(samples[index - 1])) return `L${point}`;
-    // A closed subpath of one point is drawn as a dot.
-    return Number.isFinite(samples[index + 1]) ? `M${point}` : `M${point}Z`;
+    // The round cap draws a line of length 0 as a dot.
+    return Number.isFinite(samples[index + 1]) ? `M${point}` : `M${point}h0`;
   });
   return commands.join('');
 }

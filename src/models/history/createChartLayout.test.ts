@@ -35,6 +35,10 @@ it('breaks the line at one Bad value among 10,000', () => {
   expect(createLayout(createNoise().with(4_321, null)).path.match(/M/g)).toHaveLength(2);
 });
 
+it('draws a value between two Bad values as a line of length 0', () => {
+  expect(createLayout([null, 5, null]).path).toMatch(/^M[\d.]+,[\d.]+h0$/);
+});
+
 it('holds a Boolean until its next value', () => {
   const [start, corner, end] = listVertices(createLayout([false, true], 'Boolean').path);
 

@@ -116,6 +116,7 @@ export function createChartLayout(
     .curve(series.kind === 'analog' ? curveLinear : curveStepAfter)
     .digits(1);
   const columnDurationMs = (endTimeMs - startTimeMs) / (right - left);
+  const path = createPath(downsamplePoints(series.points, columnDurationMs)) ?? '';
   return {
     width,
     height,
@@ -124,6 +125,7 @@ export function createChartLayout(
     scaleY,
     timeTicks: createTimeTicks(scaleX, right - left, width),
     valueTicks,
-    path: createPath(downsamplePoints(series.points, columnDurationMs)) ?? '',
+    // d3 draws an isolated point with `Z`, which react-native-svg ignores directly after `M`.
+    path: path.replaceAll('Z', 'h0'),
   };
 }

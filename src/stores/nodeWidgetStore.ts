@@ -60,7 +60,7 @@ export interface NodeLogEntry extends Omit<AlarmLogEntry, 'sourceId' | 'fieldId'
 export interface NodeWidgetState {
   /** By widget id. */
   readings: ReadonlyMap<string, WidgetReading>;
-  /** Recent values by widget id, oldest first. NaN marks a gap. */
+  /** By widget id. */
   trends: ReadonlyMap<string, Trend>;
   /** Newest first. */
   alarmLog: readonly NodeLogEntry[];

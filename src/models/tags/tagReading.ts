@@ -3,7 +3,7 @@ import type { ResolvedNode, UnresolvedNode } from '@/models/nodes/NodeResolution
 import type { VariableDetails } from '@/models/nodes/variableDetails';
 import { areValuesEqual } from '@/models/values/areValuesEqual';
 import { getNumericValue } from '@/models/values/numericTypes';
-import { appendTrendGap, appendTrendSample, EMPTY_TREND, type Trend } from '@/models/values/trend';
+import { appendTrendSample, EMPTY_TREND, resumeTrend, type Trend } from '@/models/values/trend';
 import type { DataValue } from '@/opcua/builtInTypes';
 import { isBadStatus } from '@/opcua/statusCodes';
 
@@ -53,7 +53,7 @@ export type TrendUpdate = 'append' | 'resume' | 'clear';
 
 function updateTrend(trend: Trend, sample: number, update: TrendUpdate): Trend {
   if (update === 'clear') return EMPTY_TREND;
-  return appendTrendSample(update === 'resume' ? appendTrendGap(trend) : trend, sample);
+  return update === 'resume' ? resumeTrend(trend, sample) : appendTrendSample(trend, sample);
 }
 
 /** Returns `previous` itself when nothing that is displayed has changed. */

@@ -42,7 +42,8 @@ export function appendTrendSample(trend: Trend, value: number): Trend {
   return { buffer, endIndex: buffer.length, repeatCount };
 }
 
-/** Marks an interruption of the polls. A constant trend stays constant. */
-export function appendTrendGap(trend: Trend): Trend {
-  return trend.endIndex > 1 ? appendTrendSample(trend, NaN) : trend;
+/** Appends a gap and then `value`, after an interruption. An unchanged constant gets no gap. */
+export function resumeTrend(trend: Trend, value: number): Trend {
+  const isUnchanged = appendTrendSample(trend, value) === trend;
+  return isUnchanged ? trend : appendTrendSample(appendTrendSample(trend, NaN), value);
 }

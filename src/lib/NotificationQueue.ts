@@ -1,37 +1,26 @@
-import {
-  unstable_LowPriority as LowPriority,
-  unstable_scheduleCallback as scheduleCallback,
-} from 'scheduler';
-
 type Listener = () => void;
 
 interface NotificationQueueOptions {
   batchSize: number;
-  /** A listener that has been pending this long is notified by a timer, whatever `batchSize` is. */
-  maxDelayMs: number;
+  /** How long a listener waits for the thread to become idle. A timer then runs its batch. */
+  idleTimeoutMs: number;
 }
 
 /**
- * Notifies at most `batchSize` listeners in each task, oldest first. Scroll and touch events can
- * then run between the renders of one store change.
- *
- * The tasks are in React's queue, behind the renders that those events have requested. A timer
- * could precede such a render, and React would then perform both renders in one task.
+ * Notifies at most `batchSize` listeners in each task, oldest first, when the thread is idle.
+ * Scroll and touch events, and the renders that they request, run between the batches.
  */
 export class NotificationQueue {
   /** The deadline of each pending listener on the `performance.now()` clock, earliest first. */
   private readonly deadlinesMs = new Map<Listener, number>();
   private isScheduled = false;
-  private deadlineTimer: ReturnType<typeof setTimeout> | undefined;
 
   constructor(private readonly options: NotificationQueueOptions) {}
 
   /** A listener that is already pending keeps its position and deadline. */
-  addListener(listener: Listener): void {
+  enqueueListener(listener: Listener): void {
     if (this.deadlinesMs.has(listener)) return;
-    const { maxDelayMs } = this.options;
-    this.deadlinesMs.set(listener, performance.now() + maxDelayMs);
-    this.deadlineTimer ??= setTimeout(() => this.notifyOverdueListeners(), maxDelayMs);
+    this.deadlinesMs.set(listener, performance.now() + this.options.idleTimeoutMs);
     this.scheduleBatch();
   }
 
@@ -39,32 +28,26 @@ export class NotificationQueue {
     this.deadlinesMs.delete(listener);
   }
 
-  private notifyListener(listener: Listener): void {
-    this.removeListener(listener);
-    listener();
-  }
-
-  private notifyOverdueListeners(): void {
-    this.deadlineTimer = undefined;
-    for (const [listener, deadlineMs] of this.deadlinesMs) {
-      const remainingMs = deadlineMs - performance.now();
-      if (remainingMs > 0) {
-        this.deadlineTimer = setTimeout(() => this.notifyOverdueListeners(), remainingMs);
-        return;
-      }
-      this.notifyListener(listener);
-    }
-  }
-
   private scheduleBatch(): void {
-    if (this.isScheduled || this.deadlinesMs.size === 0) return;
+    const [deadlineMs] = this.deadlinesMs.values();
+    if (this.isScheduled || deadlineMs === undefined) return;
     this.isScheduled = true;
-    scheduleCallback(LowPriority, () => {
+    const runBatch = (): void => {
+      cancelIdleCallback(idleCallback);
+      clearTimeout(deadlineTimer);
       this.isScheduled = false;
-      const listeners = [...this.deadlinesMs.keys()].slice(0, this.options.batchSize);
-      for (const listener of listeners) this.notifyListener(listener);
-      // Scheduled directly, the next batch could run in this task, before React renders this one.
-      queueMicrotask(() => this.scheduleBatch());
-    });
+      this.notifyBatch();
+      this.scheduleBatch();
+    };
+    const idleCallback = requestIdleCallback(runBatch);
+    // React Native adds 10 s to the `timeout` option of `requestIdleCallback`.
+    const deadlineTimer = setTimeout(runBatch, Math.max(0, deadlineMs - performance.now()));
+  }
+
+  private notifyBatch(): void {
+    for (const listener of [...this.deadlinesMs.keys()].slice(0, this.options.batchSize)) {
+      this.removeListener(listener);
+      listener();
+    }
   }
 }

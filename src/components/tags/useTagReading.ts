@@ -6,9 +6,9 @@ import type { TagReading } from '@/models/tags/tagReading';
 import type { TagPoller } from '@/services/tags/TagPoller';
 
 /** Rendering every row of a poll in one task would delay scrolling by several frames. */
-const ROWS_PER_TASK = 4;
-/** The maximum delay of a live row's render while the thread is busy. */
-const MAX_ROW_DELAY_MS = 500;
+const ROWS_PER_TASK = 3;
+/** How long the render of a live row waits for a busy thread. */
+const ROW_IDLE_TIMEOUT_MS = 500;
 
 /** What the rows and sheets of one Monitor Table share. */
 export interface TableSource {
@@ -21,7 +21,7 @@ export interface TableSource {
 export function createTableSource(poller: TagPoller, isCyclic: boolean): TableSource {
   const rowQueue = new NotificationQueue({
     batchSize: ROWS_PER_TASK,
-    maxDelayMs: MAX_ROW_DELAY_MS,
+    idleTimeoutMs: ROW_IDLE_TIMEOUT_MS,
   });
   return { poller, isCyclic, rowQueue };
 }
@@ -32,7 +32,8 @@ function subscribeInBatches(
   listener: () => void,
 ): () => void {
   const unsubscribe = poller.store.subscribe((state, previous) => {
-    if (state.readings.get(tagId) !== previous.readings.get(tagId)) rowQueue.addListener(listener);
+    if (state.readings.get(tagId) !== previous.readings.get(tagId))
+      rowQueue.enqueueListener(listener);
   });
   return () => {
     unsubscribe();
@@ -48,7 +49,7 @@ interface TagDisplayState {
 
 /**
  * Re-renders only when the reading of `tagId` changes, or when the table stops or starts being live.
- * With `isBatched`, a new reading of a live table may wait up to `MAX_ROW_DELAY_MS`.
+ * With `isBatched`, a new reading of a live table waits in `source.rowQueue`.
  */
 export function useTagReading(
   source: TableSource,

@@ -98,6 +98,35 @@ test('the details of a structure show its fields', async ({ page, preview, simul
   await expect(page.getByRole('dialog').getByText('Still 500')).toBeVisible();
 });
 
+test('a value that wraps keeps the height of its row', async ({ page, preview, simulator }) => {
+  await openTable({ page, preview, simulator }, [LineNodeIds.headTorques]);
+  await simulator.setValue(LineNodeIds.headTorques, [1, 2]);
+  await expect(getTagRow(page, 'HeadTorques')).toContainText('[1, 2]');
+  const initialBox = await getTagRow(page, 'HeadTorques').boundingBox();
+
+  await simulator.setValue(LineNodeIds.headTorques, [1.125, 2.125, 3.125, 4.125, 5.125]);
+  await expect(getTagRow(page, 'HeadTorques')).toContainText('5.125');
+
+  expect(await getTagRow(page, 'HeadTorques').boundingBox()).toEqual(initialBox);
+});
+
+test('a row that has grown does not shrink', async ({ page, preview, simulator }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  const tag = createLineTag(LineNodeIds.headTorques, { label: 'Capper head torques' });
+  const workspace = createTableWorkspace([tag], { endpointUrl: simulator.endpointUrl });
+  await simulator.setValue(LineNodeIds.headTorques, [1.125, 2.125, 3.125, 4.125]);
+  await seedWorkspace(preview, workspace, { securityMode: 'development' });
+  await page.goto('/table/table-1');
+  const row = getTagRow(page, tag.label);
+  await expect(row).toContainText('4.125');
+  const grownBox = await row.boundingBox();
+
+  await simulator.setValue(LineNodeIds.headTorques, [1]);
+  await expect(row).toContainText('[1]');
+
+  expect(await row.boundingBox()).toEqual(grownBox);
+});
+
 test('the details of a tag lead to its history', async ({ page, preview, simulator }) => {
   await openTable({ page, preview, simulator }, [LineNodeIds.productTemperature]);
 

@@ -21,6 +21,7 @@ import { Text } from '@/components/ui/Text';
 import type { Tag } from '@/models/records/monitoring';
 
 import { TagRowContent } from './TagRowContent';
+import { useRowMinHeight } from './useRowMinHeight';
 import type { TableSource } from './useTagReading';
 
 /** Larger than any drag, which leaves a swipe to the right to the system's back gesture. */
@@ -98,10 +99,12 @@ function SwipeActions({ onClose }: { onClose(): void }): ReactElement {
 
 function PressableRow({ isSwiped }: { isSwiped: boolean }): ReactElement {
   const { tag, source, onAction } = useTagRow();
+  const minHeightProps = useRowMinHeight(tag);
   return (
     <HapticPressable
+      {...minHeightProps}
       accessibilityActions={ACCESSIBILITY_ACTIONS}
-      className="min-h-16 flex-row items-center gap-3 border-b border-border bg-background px-4 py-2 active:bg-surface-muted"
+      className="flex-row items-center gap-3 border-b border-border bg-background px-4 py-1 active:bg-surface-muted"
       onPress={() => !isSwiped && onAction(tag, 'open')}
       onLongPress={() => !isSwiped && onAction(tag, 'details')}
       onAccessibilityAction={(event) => onAction(tag, event.nativeEvent.actionName as TagAction)}

@@ -66,7 +66,7 @@ export function TagRowContent({ tag, source }: { tag: Tag; source: TableSource }
 
   return (
     <>
-      <View className="flex-1 gap-0.5">
+      <View className="flex-1 gap-0.5 py-1">
         <TagName label={tag.label} isWritable={isWritable} />
         {dataValue ? (
           <ValueStatus dataValue={dataValue} />

@@ -15,7 +15,8 @@ const TREND_WIDTH_RATIO = 0.14;
 
 const valueStyles = tv({
   base: 'max-w-full text-right',
-  variants: { isLong: { true: 'text-[14px] leading-[20px]' } },
+  // Two lines and the footer fit the minimum height of a row.
+  variants: { isLong: { true: 'text-[14px] leading-[18px]' } },
 });
 
 const ValueFooter = memo(function ValueFooter({

@@ -2,7 +2,7 @@ type Listener = () => void;
 
 interface NotificationQueueOptions {
   batchSize: number;
-  /** How long a listener waits for the thread to become idle. A timer then runs its batch. */
+  /** How long each batch waits for the thread to become idle. A timer then runs it. */
   idleTimeoutMs: number;
 }
 
@@ -11,41 +11,38 @@ interface NotificationQueueOptions {
  * Scroll and touch events, and the renders that they request, run between the batches.
  */
 export class NotificationQueue {
-  /** The deadline of each pending listener on the `performance.now()` clock, earliest first. */
-  private readonly deadlinesMs = new Map<Listener, number>();
+  private readonly pendingListeners = new Set<Listener>();
   private isScheduled = false;
 
   constructor(private readonly options: NotificationQueueOptions) {}
 
-  /** A listener that is already pending keeps its position and deadline. */
+  /** A listener that is already pending keeps its position. */
   enqueueListener(listener: Listener): void {
-    if (this.deadlinesMs.has(listener)) return;
-    this.deadlinesMs.set(listener, performance.now() + this.options.idleTimeoutMs);
+    this.pendingListeners.add(listener);
     this.scheduleBatch();
   }
 
   removeListener(listener: Listener): void {
-    this.deadlinesMs.delete(listener);
+    this.pendingListeners.delete(listener);
   }
 
   private scheduleBatch(): void {
-    const [deadlineMs] = this.deadlinesMs.values();
-    if (this.isScheduled || deadlineMs === undefined) return;
+    if (this.isScheduled || this.pendingListeners.size === 0) return;
     this.isScheduled = true;
     const runBatch = (): void => {
       cancelIdleCallback(idleCallback);
-      clearTimeout(deadlineTimer);
+      clearTimeout(timeoutTimer);
       this.isScheduled = false;
       this.notifyBatch();
       this.scheduleBatch();
     };
     const idleCallback = requestIdleCallback(runBatch);
     // React Native adds 10 s to the `timeout` option of `requestIdleCallback`.
-    const deadlineTimer = setTimeout(runBatch, Math.max(0, deadlineMs - performance.now()));
+    const timeoutTimer = setTimeout(runBatch, this.options.idleTimeoutMs);
   }
 
   private notifyBatch(): void {
-    for (const listener of [...this.deadlinesMs.keys()].slice(0, this.options.batchSize)) {
+    for (const listener of [...this.pendingListeners].slice(0, this.options.batchSize)) {
       this.removeListener(listener);
       listener();
     }

@@ -7,8 +7,8 @@ import type { TagPoller } from '@/services/tags/TagPoller';
 
 /** Rendering every row of a poll in one task would delay scrolling by several frames. */
 const ROWS_PER_TASK = 3;
-/** How long the render of a live row waits for a busy thread. */
-const ROW_IDLE_TIMEOUT_MS = 500;
+/** A thread that is never idle then renders the 20 rows of a phone in about 500 ms. */
+const BATCH_IDLE_TIMEOUT_MS = 70;
 
 /** What the rows and sheets of one Monitor Table share. */
 export interface TableSource {
@@ -21,7 +21,7 @@ export interface TableSource {
 export function createTableSource(poller: TagPoller, isCyclic: boolean): TableSource {
   const rowQueue = new NotificationQueue({
     batchSize: ROWS_PER_TASK,
-    idleTimeoutMs: ROW_IDLE_TIMEOUT_MS,
+    idleTimeoutMs: BATCH_IDLE_TIMEOUT_MS,
   });
   return { poller, isCyclic, rowQueue };
 }

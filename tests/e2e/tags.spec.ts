@@ -110,7 +110,8 @@ test('a value that wraps keeps the height of its row', async ({ page, preview, s
   expect(await getTagRow(page, 'HeadTorques').boundingBox()).toEqual(initialBox);
 });
 
-test('a row that has grown does not shrink', async ({ page, preview, simulator }) => {
+/** Opens a table whose only row has grown because its label wraps, and returns the row. */
+async function openGrownRow({ page, preview, simulator }) {
   await page.setViewportSize({ width: 320, height: 568 });
   const tag = createLineTag(LineNodeIds.headTorques, { label: 'Capper head torques' });
   const workspace = createTableWorkspace([tag], { endpointUrl: simulator.endpointUrl });
@@ -119,12 +120,25 @@ test('a row that has grown does not shrink', async ({ page, preview, simulator }
   await page.goto('/table/table-1');
   const row = getTagRow(page, tag.label);
   await expect(row).toContainText('4.125');
+  return row;
+}
+
+test('a row that has grown does not shrink', async ({ page, preview, simulator }) => {
+  const row = await openGrownRow({ page, preview, simulator });
   const grownBox = await row.boundingBox();
 
   await simulator.setValue(LineNodeIds.headTorques, [1]);
   await expect(row).toContainText('[1]');
 
   expect(await row.boundingBox()).toEqual(grownBox);
+});
+
+test('a row that has grown shrinks in a wider window', async ({ page, preview, simulator }) => {
+  const row = await openGrownRow({ page, preview, simulator });
+
+  await page.setViewportSize({ width: 568, height: 320 });
+
+  await expect.poll(() => row.boundingBox()).toMatchObject({ width: 568, height: 64 });
 });
 
 test('the details of a tag lead to its history', async ({ page, preview, simulator }) => {

@@ -1,5 +1,6 @@
 import { useRecyclingState } from '@shopify/flash-list';
-import { useWindowDimensions, type ViewProps } from 'react-native';
+import { useRef } from 'react';
+import { type LayoutChangeEvent, useWindowDimensions, type ViewProps } from 'react-native';
 
 import type { Tag } from '@/models/records/monitoring';
 
@@ -10,10 +11,16 @@ const MIN_ROW_HEIGHT = 64;
  * polls would otherwise move all following rows back and forth, also under a finger.
  */
 export function useRowMinHeight(tag: Tag): Pick<ViewProps, 'style' | 'onLayout'> {
-  const { width, fontScale } = useWindowDimensions();
-  const [minHeight, setMinHeight] = useRecyclingState(MIN_ROW_HEIGHT, [tag, width, fontScale]);
-  return {
-    style: { minHeight },
-    onLayout: (event) => setMinHeight(event.nativeEvent.layout.height),
-  };
+  const { fontScale } = useWindowDimensions();
+  const [minHeight, setMinHeight] = useRecyclingState(MIN_ROW_HEIGHT, [tag, fontScale]);
+  const previousWidthRef = useRef<number | null>(null);
+
+  function updateMinHeight({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    // After a change of width, `layout.height` still includes the `minHeight` of the old width.
+    const hasNewWidth = layout.width !== (previousWidthRef.current ?? layout.width);
+    previousWidthRef.current = layout.width;
+    setMinHeight(hasNewWidth ? MIN_ROW_HEIGHT : layout.height);
+  }
+
+  return { style: { minHeight }, onLayout: updateMinHeight };
 }

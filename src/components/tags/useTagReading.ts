@@ -7,7 +7,7 @@ import type { TagPoller } from '@/services/tags/TagPoller';
 
 /** Rendering every row of a poll in one task would delay scrolling by several frames. */
 const ROWS_PER_TASK = 3;
-/** A thread that is never idle then renders the 20 rows of a phone in about 500 ms. */
+/** With this timeout, a saturated thread renders a phone's 20 mounted rows in about 500 ms. */
 const BATCH_IDLE_TIMEOUT_MS = 70;
 
 /** What the rows and sheets of one Monitor Table share. */
@@ -32,8 +32,9 @@ function subscribeInBatches(
   listener: () => void,
 ): () => void {
   const unsubscribe = poller.store.subscribe((state, previous) => {
-    if (state.readings.get(tagId) !== previous.readings.get(tagId))
+    if (state.readings.get(tagId) !== previous.readings.get(tagId)) {
       rowQueue.enqueueListener(listener);
+    }
   });
   return () => {
     unsubscribe();

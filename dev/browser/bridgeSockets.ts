@@ -58,7 +58,7 @@ export function createBridgeTcp(bridgePort: number, network: FakeNetwork): TcpPr
 
     return {
       write(bytes, onFlushed) {
-        webSocket.send(new Uint8Array(bytes));
+        webSocket.send(bytes);
         onFlushed();
       },
       destroy() {

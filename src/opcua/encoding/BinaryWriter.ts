@@ -31,6 +31,11 @@ export class BinaryWriter {
     return this.bytes.subarray(0, this.byteLength);
   }
 
+  /** Keeps the buffer, so later writes overwrite the views that `toBytes` has returned. */
+  clearBytes(): void {
+    this.byteLength = 0;
+  }
+
   writeBytes(bytes: Uint8Array): void {
     const offset = this.reserveBytes(bytes.length);
     this.bytes.set(bytes, offset);

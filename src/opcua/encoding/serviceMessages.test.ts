@@ -1,3 +1,4 @@
+import { BinaryWriter } from './BinaryWriter';
 import { DecodingError } from './DecodingError';
 import { decodeResponseMessage, encodeRequestMessage } from './serviceMessages';
 import { mutateBinaryMessages } from '../../../tests/soak/mutateBinaryMessages';
@@ -119,5 +120,31 @@ describe('a request that node-opcua decodes', () => {
     const { request } = transcodeCall({ builtInType: BuiltInType[typeName], value });
 
     expect(request.methodsToCall[0].inputArguments).toMatchObject([{ value: expectedValue }]);
+  });
+});
+
+describe('a request in a reused writer', () => {
+  function encodeCall(text, writer) {
+    const header = { authenticationToken: 'i=0', requestHandle: 7, timeoutHint: 15_000 };
+    const inputArguments = [{ builtInType: BuiltInType.String, value: text }];
+    const methodsToCall = [{ objectId: 'i=85', methodId: 'i=1', inputArguments }];
+    return encodeRequestMessage(services.CallService, header, { methodsToCall }, writer);
+  }
+
+  beforeEach(() => jest.useFakeTimers());
+  afterEach(() => jest.useRealTimers());
+
+  it('contains no byte of a longer previous request', () => {
+    const writer = new BinaryWriter();
+    encodeCall('previous'.repeat(100), writer);
+
+    expect(encodeCall('next', writer)).toEqual(encodeCall('next', new BinaryWriter()));
+  });
+
+  it('contains no byte of a previous request that could not be encoded', () => {
+    const writer = new BinaryWriter();
+    expect(() => encodeCall(42, writer)).toThrow('cannot be encoded');
+
+    expect(encodeCall('next', writer)).toEqual(encodeCall('next', new BinaryWriter()));
   });
 });

@@ -13,15 +13,16 @@ import { decodeNodeId, encodeNodeId } from './nodeIdCodec';
 import type { ServiceCodec } from './ServiceCodec';
 
 /**
- * Returns the encoding id, header and fields of a request (OPC 10000-6 §5.2.9). Throws a
- * `ServiceError` with BadEncodingError when a value does not fit its type.
+ * Returns the encoding id, header and fields of a request (OPC 10000-6 §5.2.9), which replace the
+ * content of `writer`. Throws a `ServiceError` with BadEncodingError when a value does not fit its type.
  */
 export function encodeRequestMessage<Request>(
   service: ServiceCodec<Request, unknown>,
   header: Pick<RequestHeader, 'authenticationToken' | 'requestHandle' | 'timeoutHint'>,
   request: Request,
+  writer = new BinaryWriter(),
 ): Uint8Array {
-  const writer = new BinaryWriter();
+  writer.clearBytes();
   encodeNodeId(writer, service.requestEncodingId);
   encodeRequestHeader(writer, {
     timestamp: Date.now(),

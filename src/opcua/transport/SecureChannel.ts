@@ -9,6 +9,7 @@ import { PendingRequests } from './PendingRequests';
 import { REQUESTED_TOKEN_LIFETIME_MS, SecurityTokens } from './SecurityTokens';
 import { getNextSequenceNumber } from './sequenceNumbers';
 import { TransportConnection } from './TransportConnection';
+import { BinaryWriter } from '../encoding/BinaryWriter';
 import type { ServiceCodec } from '../encoding/ServiceCodec';
 import { decodeResponseMessage, encodeRequestMessage } from '../encoding/serviceMessages';
 import { ChannelError, NotConnectedError } from '../errors';
@@ -43,6 +44,8 @@ export class SecureChannel {
   private readonly pendingRequests = new PendingRequests();
   private readonly tokens = new SecurityTokens(() => this.renewToken());
   private readonly codec: ChunkCodec;
+  /** Reused, because a new writer allocates up to four times the size of a request as it grows. */
+  private readonly requestWriter = new BinaryWriter();
   private readonly transport = new TransportConnection({
     onChunk: (chunk) => this.handleChunk(chunk),
     onClose: (error) => this.handleClose(error),
@@ -139,6 +142,7 @@ export class SecureChannel {
       service,
       { authenticationToken, requestHandle: requestId, timeoutHint: Math.ceil(timeoutMs) },
       request,
+      this.requestWriter,
     );
     for (const chunk of this.codec.encodeMessage(messageType, requestId, message, this.limits)) {
       this.transport.writeFrame(chunk);

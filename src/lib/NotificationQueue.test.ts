@@ -1,14 +1,19 @@
+import {
+  unstable_flushAllWithoutAsserting as flushScheduler,
+  unstable_NormalPriority as NORMAL_PRIORITY,
+  unstable_scheduleCallback as scheduleCallback,
+} from 'scheduler';
+
 import { NotificationQueue } from './NotificationQueue';
-import { installIdleCallbacks } from '../../tests/support/installIdleCallbacks';
 
-const IDLE_TIMEOUT_MS = 70;
-const IDLE_DELAY_MS = 10;
-const BUSY_DURATION_MS = 60_000;
+jest.mock('scheduler', () => jest.requireActual('scheduler/unstable_mock'));
 
-/** Creates a queue with a batch size of 2, and enqueues the listeners `a`, `b` and `c`. */
-function createQueue({ idleDelayMs = IDLE_DELAY_MS } = {}) {
-  installIdleCallbacks(idleDelayMs);
-  const queue = new NotificationQueue({ batchSize: 2, idleTimeoutMs: IDLE_TIMEOUT_MS });
+const OPTIONS = { batchSize: 2, intervalMs: 10, timeoutMs: 70 };
+const DELAY_MS = 100;
+
+/** Creates a queue, and enqueues the listeners `a`, `b` and `c`. */
+function createQueue() {
+  const queue = new NotificationQueue(OPTIONS);
   const notifiedNames = [];
   const listeners = ['a', 'b', 'c'].map((name) => () => notifiedNames.push(name));
   const enqueueListeners = () => listeners.forEach((listener) => queue.enqueueListener(listener));
@@ -16,15 +21,45 @@ function createQueue({ idleDelayMs = IDLE_DELAY_MS } = {}) {
   return { queue, listeners, notifiedNames, enqueueListeners };
 }
 
-beforeEach(() => jest.useFakeTimers({ doNotFake: ['requestIdleCallback', 'cancelIdleCallback'] }));
-afterEach(() => jest.useRealTimers());
+/** Advances the clock, and then runs the scheduler's tasks. */
+function advanceTime(durationMs) {
+  jest.advanceTimersByTime(durationMs);
+  flushScheduler();
+}
 
-it('notifies one batch in each idle callback', () => {
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => {
+  flushScheduler();
+  jest.useRealTimers();
+});
+
+it('notifies the first batch without a delay', () => {
   const { notifiedNames } = createQueue();
 
-  jest.advanceTimersByTime(IDLE_DELAY_MS);
+  advanceTime(0);
 
   expect(notifiedNames).toEqual(['a', 'b']);
+});
+
+it('notifies the next batch after intervalMs', () => {
+  const { notifiedNames } = createQueue();
+  advanceTime(0);
+
+  advanceTime(OPTIONS.intervalMs - 1);
+  expect(notifiedNames).toEqual(['a', 'b']);
+  advanceTime(1);
+
+  expect(notifiedNames).toEqual(['a', 'b', 'c']);
+});
+
+it('runs a batch after a render that was scheduled later', () => {
+  const { notifiedNames } = createQueue();
+  jest.advanceTimersByTime(0);
+
+  scheduleCallback(NORMAL_PRIORITY, () => notifiedNames.push('render'));
+  flushScheduler();
+
+  expect(notifiedNames).toEqual(['render', 'a', 'b']);
 });
 
 it('notifies a listener once when it is enqueued twice before its batch', () => {
@@ -38,7 +73,7 @@ it('notifies a listener once when it is enqueued twice before its batch', () => 
 
 it('notifies the listener that has been pending longest first', () => {
   const { notifiedNames, enqueueListeners } = createQueue();
-  jest.advanceTimersByTime(IDLE_DELAY_MS);
+  advanceTime(0);
 
   enqueueListeners();
   jest.runAllTimers();
@@ -58,36 +93,81 @@ it('does not notify a listener that is removed while it is pending', () => {
 it('leaves no timer once it is empty', () => {
   createQueue();
 
-  jest.advanceTimersByTime(2 * IDLE_DELAY_MS);
+  advanceTime(0);
+  advanceTime(OPTIONS.intervalMs);
 
   expect(jest.getTimerCount()).toBe(0);
 });
 
-describe('while the thread is busy', () => {
-  it('notifies no listener before idleTimeoutMs', () => {
-    const { notifiedNames } = createQueue({ idleDelayMs: BUSY_DURATION_MS });
+describe('delayNextBatch', () => {
+  it('does not delay the batch that is already scheduled', () => {
+    const { queue, notifiedNames } = createQueue();
 
-    jest.advanceTimersByTime(IDLE_TIMEOUT_MS - 1);
+    queue.delayNextBatch(DELAY_MS);
+    advanceTime(0);
+
+    expect(notifiedNames).toEqual(['a', 'b']);
+  });
+
+  it('delays the following batch until delayMs after the call', () => {
+    const { queue, notifiedNames } = createQueue();
+    queue.delayNextBatch(DELAY_MS);
+    advanceTime(0);
+
+    advanceTime(DELAY_MS - 1);
+    expect(notifiedNames).toEqual(['a', 'b']);
+    advanceTime(1);
+
+    expect(notifiedNames).toEqual(['a', 'b', 'c']);
+  });
+
+  it('has no effect after delayMs', () => {
+    const { queue, notifiedNames } = createQueue();
+    queue.delayNextBatch(DELAY_MS);
+    advanceTime(0);
+    advanceTime(DELAY_MS);
+
+    queue.enqueueListener(() => notifiedNames.push('d'));
+    advanceTime(0);
+
+    expect(notifiedNames).toEqual(['a', 'b', 'c', 'd']);
+  });
+});
+
+describe('while the scheduler is busy', () => {
+  it('notifies no listener before timeoutMs', () => {
+    const { notifiedNames } = createQueue();
+
+    jest.advanceTimersByTime(OPTIONS.timeoutMs - 1);
 
     expect(notifiedNames).toEqual([]);
   });
 
-  it('notifies one batch after each idleTimeoutMs', () => {
-    const { notifiedNames } = createQueue({ idleDelayMs: BUSY_DURATION_MS });
+  it('notifies one batch after each timeoutMs', () => {
+    const { notifiedNames } = createQueue();
 
-    jest.advanceTimersByTime(IDLE_TIMEOUT_MS + 1);
+    jest.advanceTimersByTime(OPTIONS.timeoutMs);
     expect(notifiedNames).toEqual(['a', 'b']);
-    jest.advanceTimersByTime(IDLE_TIMEOUT_MS);
+    jest.advanceTimersByTime(OPTIONS.intervalMs + OPTIONS.timeoutMs);
 
     expect(notifiedNames).toEqual(['a', 'b', 'c']);
   });
 
   it('does not restart the timeout when a listener is enqueued again', () => {
-    const { notifiedNames, enqueueListeners } = createQueue({ idleDelayMs: BUSY_DURATION_MS });
-    jest.advanceTimersByTime(IDLE_TIMEOUT_MS - 1);
+    const { notifiedNames, enqueueListeners } = createQueue();
+    jest.advanceTimersByTime(OPTIONS.timeoutMs - 1);
 
     enqueueListeners();
     jest.advanceTimersByTime(1);
+
+    expect(notifiedNames).toEqual(['a', 'b']);
+  });
+
+  it('cancels the scheduler task of a batch that has timed out', () => {
+    const { notifiedNames } = createQueue();
+    jest.advanceTimersByTime(OPTIONS.timeoutMs);
+
+    flushScheduler();
 
     expect(notifiedNames).toEqual(['a', 'b']);
   });

@@ -1,44 +1,63 @@
+import {
+  unstable_cancelCallback as cancelCallback,
+  unstable_LowPriority as LOW_PRIORITY,
+  unstable_scheduleCallback as scheduleCallback,
+} from 'scheduler';
+
 type Listener = () => void;
 
 interface NotificationQueueOptions {
   batchSize: number;
-  /** How long each batch waits for the thread to become idle. A timer then runs it. */
-  idleTimeoutMs: number;
+  /** The minimum time from a batch that leaves listeners pending to the next batch. */
+  intervalMs: number;
+  /** How long a due batch waits for tasks of higher priority. A timer then runs it. */
+  timeoutMs: number;
 }
 
 /**
- * Notifies at most `batchSize` listeners in each task, oldest first, when the thread is idle.
- * Scroll and touch events, and the renders that they request, run between the batches.
+ * Notifies at most `batchSize` listeners in each task, oldest first. A batch runs after React's
+ * pending renders, because React would otherwise render them in the same task as the listeners.
  */
 export class NotificationQueue {
   private readonly pendingListeners = new Set<Listener>();
   private isScheduled = false;
+  private earliestBatchTimeMs = 0;
 
   constructor(private readonly options: NotificationQueueOptions) {}
 
   /** A listener that is already pending keeps its position. */
   enqueueListener(listener: Listener): void {
     this.pendingListeners.add(listener);
-    this.scheduleBatch();
+    this.scheduleBatch(0);
   }
 
   removeListener(listener: Listener): void {
     this.pendingListeners.delete(listener);
   }
 
-  private scheduleBatch(): void {
+  /** Does not affect a batch that is already scheduled, so repeated calls cannot block the queue. */
+  delayNextBatch(delayMs: number): void {
+    this.earliestBatchTimeMs = performance.now() + delayMs;
+  }
+
+  private scheduleBatch(minDelayMs: number): void {
     if (this.isScheduled || this.pendingListeners.size === 0) return;
     this.isScheduled = true;
+    const delayMs = Math.max(minDelayMs, this.earliestBatchTimeMs - performance.now());
+    setTimeout(() => this.requestBatch(), delayMs);
+  }
+
+  private requestBatch(): void {
     const runBatch = (): void => {
-      cancelIdleCallback(idleCallback);
+      cancelCallback(lowPriorityTask);
       clearTimeout(timeoutTimer);
       this.isScheduled = false;
       this.notifyBatch();
-      this.scheduleBatch();
+      this.scheduleBatch(this.options.intervalMs);
     };
-    const idleCallback = requestIdleCallback(runBatch);
-    // React Native adds 10 s to the `timeout` option of `requestIdleCallback`.
-    const timeoutTimer = setTimeout(runBatch, this.options.idleTimeoutMs);
+    const lowPriorityTask = scheduleCallback(LOW_PRIORITY, runBatch);
+    // In React Native, socket events can delay a low-priority task by 10 s, but not a timer.
+    const timeoutTimer = setTimeout(runBatch, this.options.timeoutMs);
   }
 
   private notifyBatch(): void {

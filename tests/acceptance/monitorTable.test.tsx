@@ -4,6 +4,7 @@ import * as valueCellModule from '@/components/tags/TagValueCell';
 
 import { FakeOpcUaServer } from '../../dev/fakes/FakeOpcUaServer';
 import { LineNodeIds } from '../../dev/simulator/model/nodeIds';
+import { LINE_TAGS } from '../../dev/simulator/model/tags';
 import { countValueReads, reassignSpeedSetpointId } from '../support/fakeSession';
 import { advanceTime, enterText, pressControl } from '../support/renderApp';
 import { getRow, renderTable } from '../support/renderTable';
@@ -16,6 +17,14 @@ afterEach(() => jest.restoreAllMocks());
 async function openDetails(name) {
   fireEvent(getRow(name), 'longPress');
   await advanceTime();
+}
+
+/** Sends a scroll event every 10 ms. The offset stays 0, so that no row is recycled. */
+async function scrollList(durationMs) {
+  for (let elapsedMs = 0; elapsedMs < durationMs; elapsedMs += 10) {
+    fireEvent.scroll(screen.getByTestId('tag-list'), { nativeEvent: { contentOffset: { y: 0 } } });
+    await advanceTime(10);
+  }
 }
 
 function listLabels() {
@@ -96,6 +105,20 @@ describe('load', () => {
     await advanceTime(1_100);
 
     expect(valueCellSpy.mock.calls.map(([props]) => props.text)).toEqual(['1300']);
+  });
+
+  it('re-renders at most three rows in 100 ms while the list scrolls', async () => {
+    const valueCellSpy = jest.spyOn(valueCellModule, 'TagValueCell');
+    await renderTable(Object.keys(LINE_TAGS).slice(0, 12));
+    const renderCounts = [];
+
+    for (let elapsedMs = 0; elapsedMs < 2_000; elapsedMs += 100) {
+      valueCellSpy.mockClear();
+      await scrollList(100);
+      renderCounts.push(valueCellSpy.mock.calls.length);
+    }
+
+    expect(Math.max(...renderCounts)).toBe(3);
   });
 
   it('sends no reads while another screen hides the table', async () => {

@@ -4,8 +4,6 @@ import { configure } from '@testing-library/react-native';
 import { ScrollView } from 'react-native';
 import { setUpTests } from 'react-native-reanimated';
 
-import { installIdleCallbacks } from './installIdleCallbacks';
-
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
 jest.mock('react-native-keyboard-controller', () =>
   jest.requireActual('react-native-keyboard-controller/jest'),
@@ -42,6 +40,5 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
 // The mocked ScrollView has no native view tag, without which Reanimated logs a warning.
 ScrollView.prototype.getScrollableNode = () => 1;
 
-installIdleCallbacks();
 setUpTests();
 configure({ asyncUtilTimeout: 10_000 });

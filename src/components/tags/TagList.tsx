@@ -19,6 +19,8 @@ import type { TableSource } from './useTagReading';
 
 /** Three rows. Rows outside the viewport also render on each poll. */
 const DRAW_DISTANCE = 192;
+/** Leaves most frames of a scroll without row updates. 20 rows then take about 800 ms. */
+const SCROLL_BATCH_DELAY_MS = 100;
 
 interface TagListProps {
   server: Server;
@@ -55,7 +57,7 @@ function useDeleteTag(): (tag: Tag) => void {
 
 /** The rows of a Monitor Table, with the sheets that they open. */
 export function TagList({ server, tags, source }: TagListProps): ReactElement {
-  const { poller, isCyclic } = source;
+  const { poller, isCyclic, rowQueue } = source;
   const colors = useThemeColors();
   const session = useServerSession(server.id);
   const deleteTag = useDeleteTag();
@@ -92,6 +94,7 @@ export function TagList({ server, tags, source }: TagListProps): ReactElement {
         getItemType={getRowType}
         renderItem={({ item }) => <TagRow tag={item} source={source} onAction={runAction} />}
         ListFooterComponent={GestureHint}
+        onScroll={() => rowQueue.delayNextBatch(SCROLL_BATCH_DELAY_MS)}
         refreshControl={
           <RefreshControl
             refreshing={isRefreshing}

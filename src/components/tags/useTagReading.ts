@@ -7,8 +7,10 @@ import type { TagPoller } from '@/services/tags/TagPoller';
 
 /** Rendering every row of a poll in one task would delay scrolling by several frames. */
 const ROWS_PER_TASK = 3;
-/** With this timeout, a saturated thread renders a phone's 20 mounted rows in about 500 ms. */
-const BATCH_IDLE_TIMEOUT_MS = 70;
+/** One frame. A phone's 20 mounted rows then take about 130 ms. */
+const BATCH_INTERVAL_MS = 16;
+/** On a saturated thread, this adds about 500 ms for 20 rows. */
+const BATCH_TIMEOUT_MS = 70;
 
 /** What the rows and sheets of one Monitor Table share. */
 export interface TableSource {
@@ -21,7 +23,8 @@ export interface TableSource {
 export function createTableSource(poller: TagPoller, isCyclic: boolean): TableSource {
   const rowQueue = new NotificationQueue({
     batchSize: ROWS_PER_TASK,
-    idleTimeoutMs: BATCH_IDLE_TIMEOUT_MS,
+    intervalMs: BATCH_INTERVAL_MS,
+    timeoutMs: BATCH_TIMEOUT_MS,
   });
   return { poller, isCyclic, rowQueue };
 }

@@ -134,6 +134,12 @@ describe('a request in a reused writer', () => {
   beforeEach(() => jest.useFakeTimers());
   afterEach(() => jest.useRealTimers());
 
+  it('shares the buffer of the previous request', () => {
+    const writer = new BinaryWriter();
+
+    expect(encodeCall('first', writer).buffer).toBe(encodeCall('next', writer).buffer);
+  });
+
   it('contains no byte of a longer previous request', () => {
     const writer = new BinaryWriter();
     encodeCall('previous'.repeat(100), writer);

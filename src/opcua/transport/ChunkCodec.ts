@@ -42,7 +42,10 @@ export class ChunkCodec {
     private readonly tokens: SecurityTokens,
   ) {}
 
-  /** The caller must send every returned chunk. Throws a `ServiceError` beyond `limits`. */
+  /**
+   * Copies `message` into chunks, all of which the caller must send. Throws a `ServiceError`
+   * beyond `limits`.
+   */
   encodeMessage(
     messageType: SecureMessageType,
     requestId: number,

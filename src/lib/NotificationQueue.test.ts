@@ -8,7 +8,7 @@ import { NotificationQueue } from './NotificationQueue';
 
 jest.mock('scheduler', () => jest.requireActual('scheduler/unstable_mock'));
 
-const OPTIONS = { batchSize: 2, intervalMs: 10, timeoutMs: 70 };
+const OPTIONS = { batchSize: 2, intervalMs: 10, maxDelayMs: 500, timeoutMs: 70 };
 const DELAY_MS = 100;
 
 /** Creates a queue, and enqueues the listeners `a`, `b` and `c`. */
@@ -110,13 +110,26 @@ describe('delayNextBatch', () => {
   });
 
   it('delays the following batch until delayMs after the call', () => {
+    const firstBatchTimeMs = 30;
     const { queue, notifiedNames } = createQueue();
     queue.delayNextBatch(DELAY_MS);
-    advanceTime(0);
+    advanceTime(firstBatchTimeMs);
 
-    advanceTime(DELAY_MS - 1);
+    advanceTime(DELAY_MS - firstBatchTimeMs - 1);
     expect(notifiedNames).toEqual(['a', 'b']);
     advanceTime(1);
+
+    expect(notifiedNames).toEqual(['a', 'b', 'c']);
+  });
+
+  it('delays a listener by at most maxDelayMs since it was first enqueued', () => {
+    const { queue, listeners, notifiedNames } = createQueue();
+    queue.delayNextBatch(10 * OPTIONS.maxDelayMs);
+    jest.advanceTimersByTime(1);
+    queue.enqueueListener(listeners[2]);
+    advanceTime(0);
+
+    advanceTime(OPTIONS.maxDelayMs - 1);
 
     expect(notifiedNames).toEqual(['a', 'b', 'c']);
   });
@@ -143,7 +156,7 @@ describe('while the scheduler is busy', () => {
     expect(notifiedNames).toEqual([]);
   });
 
-  it('notifies one batch after each timeoutMs', () => {
+  it('notifies each batch timeoutMs after it is due', () => {
     const { notifiedNames } = createQueue();
 
     jest.advanceTimersByTime(OPTIONS.timeoutMs);

@@ -10,6 +10,8 @@ interface NotificationQueueOptions {
   batchSize: number;
   /** The minimum time from a batch that leaves listeners pending to the next batch. */
   intervalMs: number;
+  /** `delayNextBatch` has no effect once a listener has been pending for this long. */
+  maxDelayMs: number;
   /** How long a due batch waits for tasks of higher priority. A timer then runs it. */
   timeoutMs: number;
 }
@@ -19,7 +21,8 @@ interface NotificationQueueOptions {
  * pending renders, because React would otherwise render them in the same task as the listeners.
  */
 export class NotificationQueue {
-  private readonly pendingListeners = new Set<Listener>();
+  /** The pending listeners, oldest first. */
+  private readonly enqueueTimesMs = new Map<Listener, number>();
   private isScheduled = false;
   private earliestBatchTimeMs = 0;
 
@@ -27,12 +30,12 @@ export class NotificationQueue {
 
   /** A listener that is already pending keeps its position. */
   enqueueListener(listener: Listener): void {
-    this.pendingListeners.add(listener);
+    if (!this.enqueueTimesMs.has(listener)) this.enqueueTimesMs.set(listener, performance.now());
     this.scheduleBatch(0);
   }
 
   removeListener(listener: Listener): void {
-    this.pendingListeners.delete(listener);
+    this.enqueueTimesMs.delete(listener);
   }
 
   /** Does not affect a batch that is already scheduled, so repeated calls cannot block the queue. */
@@ -41,10 +44,14 @@ export class NotificationQueue {
   }
 
   private scheduleBatch(minDelayMs: number): void {
-    if (this.isScheduled || this.pendingListeners.size === 0) return;
+    const [oldestEnqueueTimeMs] = this.enqueueTimesMs.values();
+    if (this.isScheduled || oldestEnqueueTimeMs === undefined) return;
     this.isScheduled = true;
-    const delayMs = Math.max(minDelayMs, this.earliestBatchTimeMs - performance.now());
-    setTimeout(() => this.requestBatch(), delayMs);
+    const dueTimeMs = Math.min(
+      this.earliestBatchTimeMs,
+      oldestEnqueueTimeMs + this.options.maxDelayMs,
+    );
+    setTimeout(() => this.requestBatch(), Math.max(minDelayMs, dueTimeMs - performance.now()));
   }
 
   private requestBatch(): void {
@@ -61,7 +68,7 @@ export class NotificationQueue {
   }
 
   private notifyBatch(): void {
-    for (const listener of [...this.pendingListeners].slice(0, this.options.batchSize)) {
+    for (const listener of [...this.enqueueTimesMs.keys()].slice(0, this.options.batchSize)) {
       this.removeListener(listener);
       listener();
     }

@@ -19,7 +19,7 @@ import type { TableSource } from './useTagReading';
 
 /** Three rows. Rows outside the viewport also render on each poll. */
 const DRAW_DISTANCE = 192;
-/** Leaves most frames of a scroll without row updates. 20 rows then take about 800 ms. */
+/** Leaves most frames of a scroll without row updates. */
 const SCROLL_BATCH_DELAY_MS = 100;
 
 interface TagListProps {

@@ -1,5 +1,6 @@
 import { act, renderHook } from '@testing-library/react-native';
 
+import { StatusCodes } from '@/opcua/generated/StatusCodes';
 import { createTagValueStore } from '@/stores/tagValueStore';
 
 import { createTableSource, useTagReading } from './useTagReading';
@@ -42,6 +43,17 @@ it.each([{ isLive: false }, { isBatched: false }])('bypasses the queue with %j',
   setReading('tag-1', 'changed');
 
   expect(row.result.current.reading).toBe('changed');
+});
+
+it('bypasses the queue when the status changes', () => {
+  const { row, setReading } = renderRow();
+  const badReading = { dataValue: { statusCode: StatusCodes.BadSensorFailure } };
+  setReading('tag-1', { dataValue: { statusCode: StatusCodes.Good } });
+  runQueue();
+
+  setReading('tag-1', badReading);
+
+  expect(row.result.current.reading).toBe(badReading);
 });
 
 it('does not enqueue a row when only another tag changes', () => {

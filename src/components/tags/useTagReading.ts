@@ -7,8 +7,10 @@ import type { TagPoller } from '@/services/tags/TagPoller';
 
 /** Rendering every row of a poll in one task would delay scrolling by several frames. */
 const ROWS_PER_TASK = 3;
-/** One frame. A phone's 20 mounted rows then take about 130 ms. */
-const BATCH_INTERVAL_MS = 16;
+/** Less than a frame. The phone's timers fire between frames, so each frame gets one batch. */
+const BATCH_INTERVAL_MS = 8;
+/** Bounds the delay that scrolling adds, however many rows are mounted. */
+const MAX_SCROLL_DELAY_MS = 750;
 /** On a saturated thread, this adds about 500 ms for 20 rows. */
 const BATCH_TIMEOUT_MS = 70;
 
@@ -24,6 +26,7 @@ export function createTableSource(poller: TagPoller, isCyclic: boolean): TableSo
   const rowQueue = new NotificationQueue({
     batchSize: ROWS_PER_TASK,
     intervalMs: BATCH_INTERVAL_MS,
+    maxDelayMs: MAX_SCROLL_DELAY_MS,
     timeoutMs: BATCH_TIMEOUT_MS,
   });
   return { poller, isCyclic, rowQueue };
@@ -35,8 +38,13 @@ function subscribeInBatches(
   listener: () => void,
 ): () => void {
   const unsubscribe = poller.store.subscribe((state, previous) => {
-    if (state.readings.get(tagId) !== previous.readings.get(tagId)) {
+    const reading = state.readings.get(tagId);
+    const previousReading = previous.readings.get(tagId);
+    if (reading === previousReading) return;
+    if (reading?.dataValue?.statusCode === previousReading?.dataValue?.statusCode) {
       rowQueue.enqueueListener(listener);
+    } else {
+      listener();
     }
   });
   return () => {
@@ -53,7 +61,7 @@ interface TagDisplayState {
 
 /**
  * Re-renders only when the reading of `tagId` changes, or when the table stops or starts being live.
- * With `isBatched`, a new reading of a live table waits in `source.rowQueue`.
+ * With `isBatched`, a new reading of a live table waits in `source.rowQueue`, unless its status is new.
  */
 export function useTagReading(
   source: TableSource,
